@@ -1,0 +1,44 @@
+// Saves and deletes expenses.
+
+import { getExpenseKey } from '../database/tables'
+import type { ExpenseInput } from '../domain/expense'
+import { getNextUpdatedAt } from '../domain/records'
+import type { CommandContext } from './context'
+import { assertCanEditRecord, assertHistoryComplete, requireRecord } from './guards'
+import { runCommand, saveChange } from './runCommand'
+
+export function saveExpense(
+  context: CommandContext,
+  { id, input }: { id: string; input: ExpenseInput },
+): Promise<void> {
+  return runCommand(context, async (scope) => {
+    const previous = await scope.transaction.get(getExpenseKey(id))
+    if (previous) assertCanEditRecord(scope, previous)
+    const record = {
+      ...scope.authorFields,
+      ...input,
+      id,
+      updatedAt: getNextUpdatedAt(scope.now, previous),
+      deleted: false,
+    }
+    await saveChange(scope, [{ entity: 'expense', record }])
+  })
+}
+
+export function deleteExpense(context: CommandContext, expenseId: string): Promise<void> {
+  return runCommand(context, async (scope) => {
+    await assertHistoryComplete(scope.transaction, 'deleteExpense')
+    const expense = requireRecord(
+      await scope.transaction.get(getExpenseKey(expenseId)),
+      `expense ${expenseId}`,
+    )
+    assertCanEditRecord(scope, expense)
+    const record = {
+      ...expense,
+      ...scope.authorFields,
+      updatedAt: getNextUpdatedAt(scope.now, expense),
+      deleted: true,
+    }
+    await saveChange(scope, [{ entity: 'expense', record }])
+  })
+}

@@ -1,0 +1,68 @@
+// Runs a command in one commit, which holds its records, their derived data and their SyncOps.
+
+import { applyRecords, readStoredVersion } from '../database/apply/applyRecords'
+import { readStore } from '../database/queries/store'
+import { enqueueSyncOp, type SyncLane } from '../database/syncQueue'
+import type { Transaction } from '../database/transaction'
+import { getBusinessDate } from '../domain/businessDate'
+import { FORMAT_VERSION } from '../domain/fields'
+import { recordSchemas, type EntityRecord, type WritableEntity } from '../domain/records'
+import type { Store } from '../domain/store'
+import type { CommandContext } from './context'
+import { readDeviceIdentity } from './deviceIdentity'
+
+export type WritableRecord = EntityRecord<WritableEntity>
+
+export type CommandScope = CommandContext & {
+  transaction: Transaction
+  store: Store
+  now: number
+  today: string
+  /** The fields that mark a record as written by this user on this device. */
+  authorFields: { formatVersion: typeof FORMAT_VERSION; ownerId: string; deviceId: string }
+}
+
+export function runCommand<Result>(
+  context: CommandContext,
+  stageChanges: (scope: CommandScope) => Promise<Result>,
+): Promise<Result> {
+  return context.database.commit(async (transaction) => {
+    const store = await readStore(transaction)
+    const { deviceId } = await readDeviceIdentity(transaction)
+    const now = context.getNow()
+    return stageChanges({
+      ...context,
+      transaction,
+      store,
+      now,
+      today: getBusinessDate(now, store.timeZone),
+      authorFields: { formatVersion: FORMAT_VERSION, ownerId: context.userId, deviceId },
+    })
+  })
+}
+
+function validateRecord({ entity, record }: WritableRecord): WritableRecord {
+  return { entity, record: recordSchemas[entity].parse(record) } as WritableRecord
+}
+
+/** Validates, applies and queues the records of one user action, which count as one pending change. */
+export async function saveChange(
+  scope: CommandScope,
+  records: WritableRecord[],
+  lane: SyncLane = 'normal',
+): Promise<void> {
+  const { transaction } = scope
+  const validRecords = records.map(validateRecord)
+  for (const [index, entityRecord] of validRecords.entries()) {
+    const storedVersion = await readStoredVersion(transaction, entityRecord)
+    await enqueueSyncOp(transaction, {
+      ...entityRecord,
+      lane,
+      createdAt: scope.now,
+      isCounted: index === 0,
+      needsOwnershipTransfer: storedVersion !== null && storedVersion.ownerId !== scope.userId,
+    })
+  }
+  await applyRecords(transaction, validRecords)
+  transaction.events.push({ type: 'syncOpQueued' })
+}
