@@ -1,0 +1,49 @@
+// The bar at the top of a screen: an uppercase title under the store's name.
+
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { colors, MIN_TOUCH_SIZE, spacing } from '../lib/theme/tokens'
+import { AppText } from './AppText'
+
+type AppBarProps = { title: string; caption: string; leading?: ReactNode; actions?: ReactNode }
+
+export function AppBar({ title, caption, leading, actions }: AppBarProps) {
+  const { top } = useSafeAreaInsets()
+  return (
+    <View style={[styles.bar, { paddingTop: top + spacing.xs }]}>
+      <View style={styles.side}>{leading}</View>
+      <View style={styles.titles}>
+        <AppText variant="caption" tone="secondary" align="center" numberOfLines={1}>
+          {caption}
+        </AppText>
+        <AppText
+          variant="title"
+          role="heading"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      </View>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.appBar,
+  },
+  side: { width: 2 * MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  actions: { justifyContent: 'flex-end' },
+  titles: { flex: 1 },
+  title: { textTransform: 'uppercase' },
+})

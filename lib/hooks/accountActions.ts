@@ -1,0 +1,22 @@
+// The actions that end the signed-in user's access to a store.
+
+import { createContext, useContext } from 'react'
+
+/** Each rejects with an error that describeError can translate, and changes the screen on success. */
+export type AccountActions = {
+  /** Keeps the store's database, with its unsynced changes, for the next sign-in. */
+  signOut(): Promise<void>
+  leaveStore(memberId: string): Promise<void>
+  deleteStore(typedStoreName: string): Promise<void>
+  deleteAccount(): Promise<void>
+}
+
+const AccountActionsContext = createContext<AccountActions | null>(null)
+
+export const AccountActionsProvider = AccountActionsContext.Provider
+
+export function useAccountActions(): AccountActions {
+  const actions = useContext(AccountActionsContext)
+  if (!actions) throw new Error('useAccountActions must be called inside AccountActionsProvider')
+  return actions
+}

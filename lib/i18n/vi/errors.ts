@@ -1,0 +1,36 @@
+import type { errors as english } from '../en/errors'
+
+export const errors: typeof english = {
+  unexpected: 'Có lỗi xảy ra. Hãy thử lại.',
+  storageWrite: 'Chưa lưu được. Hãy dọn bớt bộ nhớ điện thoại rồi thử lại.',
+  newerFormat: 'Dữ liệu này thuộc bản Tillbook mới hơn. Hãy cập nhật ứng dụng để mở.',
+  rule: {
+    ownerOnly: 'Chỉ chủ cửa hàng mới làm được việc này.',
+    notRecordOwner: 'Mục này do người khác tạo nên bạn không sửa được.',
+    recordNotFound: 'Mục này không còn nữa.',
+    historyIncomplete: 'Đang tải các đơn cũ. Hãy thử lại khi tải xong.',
+    emptyCart: 'Hãy thêm hàng vào đơn trước.',
+    tooManyLines: 'Một đơn có tối đa 1.000 dòng.',
+    tooManyProducts: 'Một cửa hàng có tối đa 20.000 sản phẩm.',
+    discountAboveSubtotal: 'Giảm giá lớn hơn tiền hàng.',
+    customerRequired: 'Hãy chọn khách để ghi nợ.',
+    dateInFuture: 'Hãy chọn hôm nay hoặc một ngày trước đó.',
+    paymentAboveBalance: 'Số tiền này lớn hơn số còn nợ.',
+    nothingToRefund: 'Không có khoản nào cần trả lại.',
+    productHasSales: 'Sản phẩm này đã có trong hóa đơn. Hãy chọn ngừng bán.',
+    stockNotTracked: 'Sản phẩm này không theo dõi tồn kho.',
+    customerHasBalance: 'Hãy thanh toán hết công nợ của khách trước.',
+    householdTaxNeedsVnd: 'Thuế hộ kinh doanh chỉ dành cho cửa hàng bán bằng VND.',
+  },
+  backend: {
+    unreachable: 'Không có kết nối. Hãy kiểm tra mạng rồi thử lại.',
+    overloaded: 'Máy chủ đang bận. Hãy thử lại sau ít phút.',
+    unauthenticated: 'Phiên đăng nhập đã hết hạn. Hãy đăng nhập lại.',
+    permissionDenied: 'Tài khoản của bạn không có quyền làm việc này.',
+    invalidRequest: 'Máy chủ không nhận nội dung này. Hãy kiểm tra rồi thử lại.',
+    signInRefused: 'Không đăng nhập được tài khoản này. Hãy thử lại hoặc dùng tài khoản khác.',
+    alreadyInStore: 'Tài khoản này đã thuộc một cửa hàng.',
+    storeNameMismatch: 'Tên cửa hàng chưa đúng.',
+    ownerHasStore: 'Hãy xóa cửa hàng trước khi xóa tài khoản.',
+  },
+}

@@ -1,0 +1,3 @@
+import type { householdTax as english } from '../en/householdTax'
+
+export const householdTax: typeof english = {}

@@ -1,0 +1,26 @@
+import type { validation as english } from '../en/validation'
+
+export const validation: typeof english = {
+  invalid: 'Hãy kiểm tra lại ô này',
+  nameRequired: 'Hãy nhập tên',
+  textTooLong: 'Nội dung quá dài',
+  amountRequired: 'Hãy nhập số tiền',
+  amountInvalid: 'Nhập số tiền bằng chữ số, không có dấu trừ hay số lẻ thừa',
+  amountZero: 'Số tiền phải lớn hơn 0',
+  amountTooLarge: 'Số tiền quá lớn',
+  quantityRequired: 'Hãy nhập số lượng',
+  quantityInvalid: 'Nhập số lượng, ví dụ 2 hoặc 1,5',
+  quantityZero: 'Số lượng phải khác 0',
+  quantityTooLarge: 'Số lượng không được quá 1.000.000',
+  percentInvalid: 'Nhập phần trăm từ 0 đến 100',
+  dateInvalid: 'Hãy chọn ngày',
+  reasonRequired: 'Hãy nhập lý do',
+  customerRequired: 'Hãy chọn khách để ghi nợ',
+  tooManyLines: 'Một đơn có tối đa 1.000 dòng',
+  emailInvalid: 'Nhập địa chỉ e-mail, ví dụ ten@gmail.com',
+  currencyRequired: 'Hãy chọn loại tiền',
+  timeZoneInvalid: 'Hãy chọn múi giờ',
+  prefixInvalid: 'Dùng 1 đến 8 chữ cái hoặc chữ số, không dấu, không cách',
+  bankRequired: 'Hãy chọn ngân hàng',
+  accountNumberInvalid: 'Nhập số tài khoản: tối đa 19 chữ số hoặc chữ cái',
+}

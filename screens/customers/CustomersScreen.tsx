@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function CustomersScreen() {
+  return <Screen title="Customers">{null}</Screen>
+}

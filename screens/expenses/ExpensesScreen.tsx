@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function ExpensesScreen() {
+  return <Screen title="Expenses">{null}</Screen>
+}

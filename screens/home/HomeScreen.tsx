@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function HomeScreen() {
+  return <Screen title="Home">{null}</Screen>
+}

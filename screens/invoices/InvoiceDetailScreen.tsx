@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function InvoiceDetailScreen() {
+  return <Screen title="InvoiceDetail">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function PrinterSettingsScreen() {
+  return <Screen title="PrinterSettings">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function ProductEditScreen() {
+  return <Screen title="ProductEdit">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function ProductsScreen() {
+  return <Screen title="Products">{null}</Screen>
+}

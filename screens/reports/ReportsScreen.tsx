@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function ReportsScreen() {
+  return <Screen title="Reports">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function SavedFilesScreen() {
+  return <Screen title="SavedFiles">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function NewSaleScreen() {
+  return <Screen title="NewSale">{null}</Screen>
+}

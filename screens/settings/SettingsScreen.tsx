@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function SettingsScreen() {
+  return <Screen title="Settings">{null}</Screen>
+}

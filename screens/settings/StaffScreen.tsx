@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function StaffScreen() {
+  return <Screen title="Staff">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function SyncScreen() {
+  return <Screen title="Sync">{null}</Screen>
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from '../../components/Screen'
+
+export default function PriorRevenueScreen() {
+  return <Screen title="PriorRevenue">{null}</Screen>
+}
