@@ -6,14 +6,22 @@ import type { Reader, Transaction } from './transaction'
 
 const OPS_PER_CHUNK = 16
 
+/** An op with this many failed attempts is not sent again until the user retries it. */
+export const MAX_SYNC_ATTEMPTS = 5
+
 /** Ops in the `bulk` lane, such as a catalog import, are sent after those in `normal`. */
 export type SyncLane = 'normal' | 'bulk'
+
+export type SyncFailure = 'refused' | 'serverError' | 'idConflict'
+
+export type SyncOpId = { lane: SyncLane; sequence: number }
 
 export type SyncOp = EntityRecord<WritableEntity> & {
   lane: SyncLane
   sequence: number
   createdAt: number
   attempts: number
+  lastFailure?: SyncFailure
   /** True for one op of each user action, so that a sale counts as one pending change. */
   isCounted: boolean
   /** True when the Owner edited a record that another member owns on the server. */
@@ -35,8 +43,9 @@ const queueKey = defineKey('syncQueue', () => ({
 }))
 const getChunkKey = defineTable<number[]>('syncQueue', () => [])
 const getOpKey = defineTable<SyncOp | null>('syncOp', () => null)
+const failedOpIdsKey = defineKey<SyncOpId[]>('failedSyncOps', () => [])
 
-function getOpKeys({ lane, sequence }: Pick<SyncOp, 'lane' | 'sequence'>) {
+function getOpKeys({ lane, sequence }: SyncOpId) {
   const chunkIndex = Math.floor(sequence / OPS_PER_CHUNK)
   return {
     chunkIndex,
@@ -60,6 +69,27 @@ export async function enqueueSyncOp(transaction: Transaction, newOp: NewSyncOp):
   transaction.set(opKey, op)
   queue.opCount += 1
   if (op.isCounted) queue.changeCount += 1
+}
+
+export function hasFailed(op: SyncOp): boolean {
+  return op.attempts >= MAX_SYNC_ATTEMPTS
+}
+
+async function setIsFailed(
+  transaction: Transaction,
+  { lane, sequence }: SyncOpId,
+  isFailed: boolean,
+): Promise<void> {
+  const otherIds = (await transaction.get(failedOpIdsKey)).filter(
+    (id) => id.lane !== lane || id.sequence !== sequence,
+  )
+  transaction.set(failedOpIdsKey, isFailed ? [...otherIds, { lane, sequence }] : otherIds)
+}
+
+/** Replaces an op that is in the queue. */
+export async function updateSyncOp(transaction: Transaction, op: SyncOp): Promise<void> {
+  transaction.set(getOpKeys(op).opKey, op)
+  await setIsFailed(transaction, op, hasFailed(op))
 }
 
 export async function removeSyncOp(transaction: Transaction, op: SyncOp): Promise<void> {
@@ -100,4 +130,14 @@ export async function readSyncOps(
 export async function readPendingChangeCount(reader: Reader): Promise<number> {
   const { opCount, changeCount } = await reader.get(queueKey)
   return opCount === 0 ? 0 : Math.max(1, changeCount)
+}
+
+/** Returns up to `limit` of the ops that have used all of their attempts. */
+export async function readFailedSyncOps(reader: Reader, limit = Infinity): Promise<SyncOp[]> {
+  const ids = (await reader.get(failedOpIdsKey)).slice(0, limit)
+  return (await reader.getMany(ids.map((id) => getOpKeys(id).opKey))).filter((op) => op !== null)
+}
+
+export async function readFailedSyncOpCount(reader: Reader): Promise<number> {
+  return (await reader.get(failedOpIdsKey)).length
 }

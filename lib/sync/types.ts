@@ -4,7 +4,7 @@ export type SyncStatus = {
   /** True when the last run could not reach the server. */
   isOffline: boolean
   isRunning: boolean
-  /** User actions that wait to be sent. */
+  /** User actions that the server has not received, including those that need attention. */
   pendingCount: number
   /** Records listed under "Needs attention". */
   attentionCount: number
@@ -16,6 +16,8 @@ export type SyncStatus = {
   download: { receivedCount: number; totalCount: number | null } | null
   /** What stops every run until the user acts. */
   blocker: 'accessDenied' | 'signInRequired' | 'updateRequired' | null
+  /** Why the last run ended early, when neither `isOffline` nor `blocker` says so. */
+  runFailure: 'serverBusy' | 'storageFull' | 'unexpected' | null
 }
 
 export type SyncEngine = {
