@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { AppText } from '../../components/AppText'
 import { SwitchField } from '../../components/form/ChoiceFields'
-import { getRow, type Bitmap } from '../../lib/printing/bitmap'
+import { toSvgPathData, type Bitmap } from '../../lib/printing/bitmap'
 import { colors, spacing } from '../../lib/theme/tokens'
 
 const POINTS_PER_DOT = 0.55
@@ -22,17 +22,6 @@ type PrinterControlsProps = {
   onChange: (changes: Partial<PrinterState>) => void
 }
 
-/** Returns SVG path data with one rectangle for each horizontal run of black dots. */
-function toPathData(bitmap: Bitmap): string {
-  let pathData = ''
-  for (let y = 0; y < bitmap.height; y += 1) {
-    for (const run of getRow(bitmap, y).join('').matchAll(/1+/g)) {
-      pathData += `M${run.index} ${y}h${run[0].length}v1H${run.index}z`
-    }
-  }
-  return pathData
-}
-
 function Paper({ receipt }: { receipt: Bitmap }) {
   const { width, height } = receipt
   return (
@@ -42,7 +31,7 @@ function Paper({ receipt }: { receipt: Bitmap }) {
         height={height * POINTS_PER_DOT}
         viewBox={`0 0 ${width} ${height}`}
       >
-        <Path d={toPathData(receipt)} fill={colors.primary} />
+        <Path d={toSvgPathData(receipt)} fill={colors.primary} />
       </Svg>
     </View>
   )

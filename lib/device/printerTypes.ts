@@ -18,5 +18,6 @@ export type BluetoothPrinters = {
     onFound: (printer: DiscoveredPrinter) => void,
     onError: (error: unknown) => void,
   ): () => void
-  connect(deviceId: string): Promise<PrinterConnection>
+  /** Rejects, leaving no connection open, if the printer is not ready within `timeoutMs`. */
+  connect(deviceId: string, timeoutMs: number): Promise<PrinterConnection>
 }

@@ -26,3 +26,14 @@ export function fillRectangle(
 export function getRow({ width, dots }: Bitmap, y: number): Uint8Array {
   return dots.subarray(y * width, (y + 1) * width)
 }
+
+/** Returns SVG path data with one rectangle for each horizontal run of black dots. */
+export function toSvgPathData(bitmap: Bitmap): string {
+  let pathData = ''
+  for (let y = 0; y < bitmap.height; y += 1) {
+    for (const run of getRow(bitmap, y).join('').matchAll(/1+/g)) {
+      pathData += `M${run.index} ${y}h${run[0].length}v1H${run.index}z`
+    }
+  }
+  return pathData
+}
