@@ -1,0 +1,117 @@
+// One line of the cart: its name, unit price, quantity stepper and total.
+
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { AppText } from '../../components/AppText'
+import { IconButton } from '../../components/Button'
+import { Touchable } from '../../components/Touchable'
+import type { SaleLine } from '../../lib/domain/invoice'
+import { calculateLineTotal } from '../../lib/domain/invoiceTotals'
+import { useFormatter } from '../../lib/hooks/storeSession'
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../lib/theme/tokens'
+
+type CartLineRowProps = {
+  line: SaleLine
+  lineIndex: number
+  /** The stock on hand when the cart holds more than that, and otherwise null. */
+  insufficientStockThousandths: number | null
+  onEdit: (lineIndex: number) => void
+  onStep: (lineIndex: number, unitCount: number) => void
+}
+
+function StockWarning({ onHandThousandths, unit }: { onHandThousandths: number; unit: string }) {
+  const { t } = useTranslation()
+  const { formatQuantity } = useFormatter()
+  return (
+    <AppText variant="captionStrong" tone="warning">
+      {onHandThousandths > 0
+        ? t('sales.line.aboveStock', { quantity: formatQuantity(onHandThousandths, unit) })
+        : t('sales.line.noStock')}
+    </AppText>
+  )
+}
+
+export const CartLineRow = memo(function CartLineRow({
+  line,
+  lineIndex,
+  insufficientStockThousandths,
+  onEdit,
+  onStep,
+}: CartLineRowProps) {
+  const { t } = useTranslation()
+  const { formatPlainMoney, formatQuantity } = useFormatter()
+  const { nameSnapshot: name, unit, note } = line
+  const price = formatPlainMoney(line.unitPrice)
+  const priceText = unit
+    ? t('sales.line.perUnit', { price, unit })
+    : t('sales.line.each', { price })
+  const editLine = () => onEdit(lineIndex)
+  return (
+    // The quantity and the total also open the line. Assistive technology uses the inner button.
+    <Pressable accessible={false} tabIndex={-1} onPress={editLine} style={styles.row}>
+      <Touchable
+        aria-label={t('sales.line.edit', { name })}
+        accessibilityHint={note ? `${priceText}, ${note}` : priceText}
+        onPress={editLine}
+        style={styles.description}
+      >
+        <AppText variant="label" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          {note ? `${priceText} · ${note}` : priceText}
+        </AppText>
+      </Touchable>
+      <View style={styles.figures}>
+        <View style={styles.stepper}>
+          <IconButton
+            icon="minus"
+            label={t('sales.line.decrease', { name })}
+            onPress={() => onStep(lineIndex, -1)}
+          />
+          <AppText variant="title" align="center" isNumeric style={styles.quantity}>
+            {formatQuantity(line.qtyThousandths)}
+          </AppText>
+          <IconButton
+            icon="plus"
+            label={t('sales.line.increase', { name })}
+            onPress={() => onStep(lineIndex, 1)}
+          />
+        </View>
+        <AppText variant="rowStrong" align="right" isNumeric style={styles.total}>
+          {formatPlainMoney(calculateLineTotal(line))}
+        </AppText>
+      </View>
+      {insufficientStockThousandths !== null && (
+        <View style={styles.warning}>
+          <StockWarning onHandThousandths={insufficientStockThousandths} unit={unit} />
+        </View>
+      )}
+    </Pressable>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  description: { flexGrow: 1, flexBasis: 96, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.inset,
+  },
+  quantity: { minWidth: 20 },
+  total: { minWidth: 68 },
+  warning: { width: '100%' },
+})
