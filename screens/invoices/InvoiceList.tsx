@@ -74,7 +74,7 @@ export function InvoiceList({ filter, header, emptyState }: InvoiceListProps) {
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryContent query={log}>{() => emptyState}</QueryContent>}
       ListFooterComponent={log.isFetchingNextPage ? <LoadingState /> : null}
-      onEndReached={() => void log.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => log.hasNextPage && log.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContentStyle}

@@ -67,7 +67,7 @@ export const customers = {
     balanceDue: 'Balance due',
     remaining: '{{amount}} will still be owed',
     settlesAll: 'Pays the balance in full',
-    oldestFirst: 'Pays the oldest invoices first.',
+    remainingOnCustomer: 'Pays the oldest invoices first. {{amount}} will still be owed.',
     aboveBalance: 'This is more than the balance due, {{balance}}',
     recorded: 'Payment of {{amount}} recorded',
     waitsForDownload: 'Payments can be recorded once earlier sales have downloaded.',
@@ -83,6 +83,7 @@ export const customers = {
     takeBackMessage_other:
       'Use this for a payment entered by mistake. {{amount}} will no longer count as received, on all {{count}} invoices that it paid.',
     takeBackConfirm: 'Take back',
+    takeBackCancel: 'Keep payment',
     takeBackDone: 'Payment taken back',
   },
   refund: {

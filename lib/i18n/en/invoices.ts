@@ -34,6 +34,7 @@ export const invoices = {
     reason: 'Reason',
     commonReasons: { mistake: 'Entered by mistake', returned: 'Goods returned' },
     confirm: 'Void',
+    cancel: 'Keep invoice',
     done: 'Invoice voided',
   },
   log: {

@@ -69,7 +69,7 @@ export const customers: typeof english = {
     balanceDue: 'Còn nợ',
     remaining: 'Khách sẽ còn nợ {{amount}}',
     settlesAll: 'Trả hết nợ',
-    oldestFirst: 'Trừ vào các đơn cũ nhất trước.',
+    remainingOnCustomer: 'Trừ vào các đơn cũ nhất trước. Khách sẽ còn nợ {{amount}}.',
     aboveBalance: 'Số tiền này lớn hơn số còn nợ là {{balance}}',
     recorded: 'Đã thu {{amount}}',
     waitsForDownload: 'Tải xong các đơn cũ mới thu nợ được.',
@@ -84,6 +84,7 @@ export const customers: typeof english = {
     takeBackMessage_other:
       'Dùng khi ghi nhầm. {{amount}} sẽ không còn được tính là đã thu cho {{count}} hóa đơn.',
     takeBackConfirm: 'Hủy khoản thu',
+    takeBackCancel: 'Giữ lại',
     takeBackDone: 'Đã hủy khoản thu',
   },
   refund: {

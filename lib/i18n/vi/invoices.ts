@@ -37,6 +37,7 @@ export const invoices: typeof english = {
     reason: 'Lý do',
     commonReasons: { mistake: 'Nhập nhầm', returned: 'Khách trả hàng' },
     confirm: 'Hủy đơn',
+    cancel: 'Giữ lại',
     done: 'Đã hủy hóa đơn',
   },
   log: {
