@@ -1,0 +1,96 @@
+// A camera whose view holds a typed code.
+
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../components/AppText'
+import { Button } from '../../components/Button'
+import { TextField } from '../../components/form/TextField'
+import { Icon } from '../../components/Icon'
+import type { Scanner, ScannerViewProps } from '../../lib/device/types'
+import { colors, radius, spacing } from '../../lib/theme/tokens'
+import { createObservable, useObservable } from '../observable'
+import { settings } from './settings'
+
+const FRAME_INTERVAL_MS = 100
+
+export const heldCode = createObservable<string | null>(null)
+
+function CodeControls({ isHeld }: { isHeld: boolean }) {
+  const [text, setText] = useState('')
+  const toggleCode = () => heldCode.setValue(isHeld ? null : text.trim() || null)
+  return (
+    <View style={styles.controls}>
+      <View style={styles.field}>
+        <TextField
+          label="Code in front of the camera"
+          value={text}
+          onChange={setText}
+          onSubmitEditing={toggleCode}
+        />
+      </View>
+      <Button label={isHeld ? 'Take away' : 'Hold'} onPress={toggleCode} />
+    </View>
+  )
+}
+
+function ScannerView({ isTorchOn, onCodes }: ScannerViewProps) {
+  const code = useObservable(heldCode)
+  const { isPanelHidden } = useObservable(settings)
+  const [reportedCode, setReportedCode] = useState<string | null>(null)
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (code !== null) onCodes([code])
+      setReportedCode(code)
+    }, FRAME_INTERVAL_MS)
+    return () => clearInterval(timer)
+  }, [code, onCodes])
+  useEffect(() => () => heldCode.setValue(null), [])
+
+  return (
+    <View testID="camera" style={[styles.view, isTorchOn && styles.torchOn]}>
+      {reportedCode !== null && (
+        <View testID="camera-code" style={styles.label}>
+          <Icon name="barcode" size={56} />
+          <AppText variant="caption">{reportedCode}</AppText>
+        </View>
+      )}
+      {!isPanelHidden && <CodeControls isHeld={code !== null} />}
+    </View>
+  )
+}
+
+export const scanner: Scanner = {
+  requestPermission: async () => !settings.getValue().isCameraDenied,
+  ScannerView,
+}
+
+const styles = StyleSheet.create({
+  view: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+  torchOn: { backgroundColor: colors.secondary },
+  label: {
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  controls: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    left: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  field: { flex: 1 },
+})
