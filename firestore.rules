@@ -113,7 +113,7 @@ service cloud.firestore {
 
     function isTaxRates(rates) {
       return rates.keys().hasOnly(['goods', 'food', 'service'])
-        && isPercent(rates.goods) && isPercent(rates.food) && isPercent(rates.service);
+        && isPercent(rates['goods']) && isPercent(rates['food']) && isPercent(rates['service']);
     }
 
     function isStore(data, id) {

@@ -1,6 +1,10 @@
 // Keeps the Firebase sign-in in secure storage. Only React Native's build of Auth can run this.
 
-import { getReactNativePersistence, type Persistence } from 'firebase/auth'
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth'
 import type { SecureStorage } from '../device/types'
 import { createTokenStorage } from './createTokenStorage'
 
