@@ -12,6 +12,9 @@ export type Services = {
   device: Device
 }
 
+/** The storage instance for what belongs to the device and not to a store. */
+export const APP_STORAGE_NAME = 'app'
+
 const ServicesContext = createContext<Services | null>(null)
 
 export const ServicesProvider = ServicesContext.Provider

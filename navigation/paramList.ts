@@ -19,7 +19,8 @@ export type StoreStackParams = {
   StockHistory: { productId: string }
   CatalogImport: undefined
   DataExport: undefined
-  Expenses: undefined
+  /** Shows the month of `date`. */
+  Expenses: { date?: string } | undefined
   ExpenseEdit: { expenseId?: string } | undefined
   Customers: undefined
   CustomerDetail: { customerId: string }

@@ -25,6 +25,7 @@ export async function renderScreen(
     syncEngine,
   }
   const accountActions = {
+    signIn: jest.fn(async () => {}),
     signOut: jest.fn(async () => {}),
     leaveStore: jest.fn(async () => {}),
     deleteStore: jest.fn(async () => {}),

@@ -18,3 +18,10 @@ export function getMinorUnitDigits(currency: string): number {
 export function toMajorUnits(amount: number, currency: string): number {
   return amount / 10 ** getMinorUnitDigits(currency)
 }
+
+/** Omits the codes that belong to no country, such as gold, which ISO 4217 files under `ZZ`. */
+export function listCurrencies(): { code: string; name: string }[] {
+  return currencies
+    .filter(({ countries }) => !countries.some((country) => /^zz\d/i.test(country)))
+    .map(({ code, currency }) => ({ code, name: currency }))
+}

@@ -17,6 +17,7 @@ export type RuleErrorCode =
   | 'stockNotTracked'
   | 'customerHasBalance'
   | 'householdTaxNeedsVnd'
+  | 'unsyncedChanges'
 
 export class RuleError extends Error {
   constructor(

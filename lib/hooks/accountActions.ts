@@ -1,9 +1,11 @@
-// The actions that end the signed-in user's access to a store.
+// The actions that renew or end the signed-in user's access to a store.
 
 import { createContext, useContext } from 'react'
 
 /** Each rejects with an error that describeError can translate, and changes the screen on success. */
 export type AccountActions = {
+  /** Renews an expired sign-in. The store stays open if the same account is chosen. */
+  signIn(): Promise<void>
   /** Keeps the store's database, with its unsynced changes, for the next sign-in. */
   signOut(): Promise<void>
   leaveStore(memberId: string): Promise<void>

@@ -3,30 +3,31 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query'
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { CommandContext } from '../commands/context'
 import { readStore } from '../database/queries/store'
 import type { Store } from '../domain/store'
 import { toLanguage } from '../i18n/createI18n'
 import { createFormatter, type Formatter } from '../i18n/formatter'
-import type { SyncEngine } from '../sync/types'
+import type { StoreSession } from '../session/sessionState'
 import { DatabaseQueries } from './databaseQueries'
 
-export type StoreSession = CommandContext & {
-  storeId: string
-  email: string
-  syncEngine: SyncEngine
-}
-
-type StoreSessionValue = {
-  session: StoreSession
-  queries: DatabaseQueries
-  store: Store
-  formatter: Formatter
-}
+type StoreSessionValue = { session: StoreSession; queries: DatabaseQueries; store: Store }
 
 type StoreSessionProviderProps = { session: StoreSession; initialStore: Store; children: ReactNode }
 
 const StoreSessionContext = createContext<StoreSessionValue | null>(null)
+const FormatterContext = createContext<Formatter | null>(null)
+
+type FormatterProviderProps = { currency: string; timeZone: string; children: ReactNode }
+
+/** Separate from the session, because Store Setup formats amounts before a store exists. */
+export function FormatterProvider({ currency, timeZone, children }: FormatterProviderProps) {
+  const language = toLanguage(useTranslation().i18n.language)
+  const formatter = useMemo(
+    () => createFormatter(language, { currency, timeZone }),
+    [language, currency, timeZone],
+  )
+  return <FormatterContext.Provider value={formatter}>{children}</FormatterContext.Provider>
+}
 
 /** Must be remounted when `session` changes, so that no cached query outlives its database. */
 export function StoreSessionProvider({
@@ -46,15 +47,15 @@ export function StoreSessionProvider({
     },
     queries.client,
   )
-  const language = toLanguage(useTranslation().i18n.language)
-  const value = useMemo(
-    () => ({ session, queries, store, formatter: createFormatter(language, store) }),
-    [session, queries, store, language],
-  )
+  const value = useMemo(() => ({ session, queries, store }), [session, queries, store])
 
   return (
     <StoreSessionContext.Provider value={value}>
-      <QueryClientProvider client={queries.client}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queries.client}>
+        <FormatterProvider currency={store.currency} timeZone={store.timeZone}>
+          {children}
+        </FormatterProvider>
+      </QueryClientProvider>
     </StoreSessionContext.Provider>
   )
 }
@@ -78,7 +79,9 @@ export function useStore(): Store {
 }
 
 export function useFormatter(): Formatter {
-  return useStoreSessionValue().formatter
+  const formatter = useContext(FormatterContext)
+  if (!formatter) throw new Error('useFormatter must be called inside FormatterProvider')
+  return formatter
 }
 
 export function useHasOwnerRole(): boolean {

@@ -18,6 +18,8 @@ export const errors = {
     productHasSales: 'This product appears on invoices. Archive it instead.',
     stockNotTracked: 'This product does not track stock.',
     customerHasBalance: 'Settle this customer’s balance first.',
+    unsyncedChanges:
+      'Some changes on this phone have not synced yet. They must reach the store first.',
     householdTaxNeedsVnd: 'Household business tax is only for stores that sell in VND.',
   },
   backend: {

@@ -1,1 +1,26 @@
-export const home = {}
+export const home = {
+  title: 'Home',
+  revenue: 'Today’s revenue',
+  noSales: 'No sales yet',
+  noSalesToday: 'No sales yet today',
+  up: 'Up',
+  down: 'Down',
+  comparison: 'on last {{weekday}} at this time',
+  todayShort: 'Today',
+  invoiceCount: 'Invoices',
+  receivables: 'Customers owe',
+  lowStock_one: '{{count}} item is low on stock',
+  lowStock_other: '{{count}} items are low on stock',
+  addFirstProduct: 'Add your first product',
+  signInAgain: 'Sign in again so that your sales keep syncing',
+  quickSale: 'Quick',
+  newSale: 'New Sale',
+  destination: {
+    SalesLog: 'Sales Log',
+    Products: 'Products',
+    Expenses: 'Expenses',
+    Customers: 'Customers',
+    Reports: 'Reports',
+    Settings: 'Settings',
+  },
+}

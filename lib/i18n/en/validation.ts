@@ -17,6 +17,7 @@ export const validation = {
   tooManyLines: 'A sale can have at most 1,000 lines',
   emailInvalid: 'Enter an e-mail address such as name@gmail.com',
   currencyRequired: 'Choose a currency',
+  taxMethodRequired: 'Choose how you pay tax',
   timeZoneInvalid: 'Choose a time zone',
   prefixInvalid: 'Use 1 to 8 letters or digits, without accents or spaces',
   bankRequired: 'Choose a bank',

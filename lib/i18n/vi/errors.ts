@@ -20,6 +20,7 @@ export const errors: typeof english = {
     productHasSales: 'Sản phẩm này đã có trong hóa đơn. Hãy chọn ngừng bán.',
     stockNotTracked: 'Sản phẩm này không theo dõi tồn kho.',
     customerHasBalance: 'Hãy thanh toán hết công nợ của khách trước.',
+    unsyncedChanges: 'Máy này còn thay đổi chưa đồng bộ. Cần gửi hết về cửa hàng trước đã.',
     householdTaxNeedsVnd: 'Thuế hộ kinh doanh chỉ dành cho cửa hàng bán bằng VND.',
   },
   backend: {

@@ -19,6 +19,7 @@ export const validation: typeof english = {
   tooManyLines: 'Một đơn có tối đa 1.000 dòng',
   emailInvalid: 'Nhập địa chỉ e-mail, ví dụ ten@gmail.com',
   currencyRequired: 'Hãy chọn loại tiền',
+  taxMethodRequired: 'Hãy chọn cách nộp thuế',
   timeZoneInvalid: 'Hãy chọn múi giờ',
   prefixInvalid: 'Dùng 1 đến 8 chữ cái hoặc chữ số, không dấu, không cách',
   bankRequired: 'Hãy chọn ngân hàng',
