@@ -28,6 +28,12 @@ function parseInteger(text: string): string | null {
   return GROUPED_INTEGER_PATTERN.test(text) ? text.replace(/\D/g, '') : null
 }
 
+/** `11.00` and `11.0000` in đồng, and `1000.000` in dollars, may be a digit group with a slip in it. */
+function isMistypedGroup(integerText: string, fractionPart: string, digits: number): boolean {
+  if (fractionPart.length <= digits) return false
+  return fractionPart.length === 3 || /^[1-9]\d{0,2}$/.test(integerText)
+}
+
 /**
  * Returns minor units, or null when `text` is not a non-negative amount in `currency`.
  * A single separator before three digits groups them, unless the currency has three decimals.
@@ -41,8 +47,7 @@ export function parseMoneyInput(text: string, currency: string): number | null {
 
   const [, integerText = '', separator, fractionPart = ''] = DECIMAL_PATTERN.exec(amountText) ?? []
   if (separator === undefined || integerText.includes(separator)) return null
-  // In `1000.000` the separator is either a misplaced group or a decimal point.
-  if (fractionPart.length === 3 && digits < 3) return null
+  if (isMistypedGroup(integerText, fractionPart, digits)) return null
   const integerPart = parseInteger(integerText)
   return integerPart === null ? null : toScaledInteger(integerPart, fractionPart, digits)
 }

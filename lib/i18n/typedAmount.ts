@@ -3,7 +3,7 @@
 import { getMinorUnitDigits } from '../domain/currency'
 import type { Formatter } from './formatter'
 
-type Conventions = Pick<Formatter, 'currency' | 'groupSeparator' | 'decimalSeparator'>
+type Conventions = Pick<Formatter, 'currency' | 'groupSeparator'>
 
 function groupDigits(digits: string, { currency, groupSeparator }: Conventions): string {
   // With three decimals, `1,000` would be read as one unit.
@@ -36,11 +36,17 @@ export function groupTypedAmount(
   if (/^\d*$/.test(text) || hasOnlyOwnSeparators)
     return groupDigits(text.replace(/\D/g, ''), conventions)
 
-  // The keypad's decimal key follows the phone's region and can equal the language's group separator.
-  const hasDecimals = getMinorUnitDigits(conventions.currency) > 0
-  const isSeparatorAppended = text.slice(0, -1) === previousText && /[.,]$/.test(text)
-  if (wasGrouped && hasDecimals && isSeparatorAppended && listSeparators(previousText) !== '') {
-    return previousText + conventions.decimalSeparator
-  }
-  return text
+  if (getMinorUnitDigits(conventions.currency) === 0 || text.slice(0, -1) !== previousText)
+    return text
+
+  // The keypad's decimal key follows the phone's region, and can equal the language's group separator.
+  // That separator is kept as the only one until a third digit shows that it groups.
+  const { groupSeparator } = conventions
+  if (wasGrouped && text.endsWith(groupSeparator))
+    return previousText.replace(/\D/g, '') + groupSeparator
+  const isGroupCompleted = /^\d{4,}[.,]\d{3}$/.test(text) && text.includes(groupSeparator)
+  const hasThreeDecimals = getMinorUnitDigits(conventions.currency) >= 3
+  return isGroupCompleted && !hasThreeDecimals
+    ? groupDigits(text.replace(/\D/g, ''), conventions)
+    : text
 }

@@ -51,7 +51,7 @@ function DaySection({ date, expenses }: { date: string; expenses: Expense[] }) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const { formatMoney, formatPlainMoney } = useFormatter()
-  const formatDay = useFormatDay()
+  const formatDay = useFormatDay('weekdayDate')
   return (
     <View style={styles.day}>
       <Section title={formatDay(date)} trailingText={formatMoney(sumAmounts(expenses))}>
