@@ -5,7 +5,7 @@ import { browserLocalPersistence } from 'firebase/auth'
 import { StyleSheet, View } from 'react-native'
 import App from '../App'
 import type { Services } from '../lib/services'
-import { colors, spacing } from '../lib/theme/tokens'
+import { colors } from '../lib/theme/tokens'
 import { createEmulatorBackend } from './createEmulatorBackend'
 import { LOOPBACK_HOST } from './emulators'
 import { createBrowserDevice } from './standIns/createBrowserDevice'
@@ -41,9 +41,7 @@ export default function BrowserRoot() {
         <App services={services} />
         <AccountChooser />
         <DevPanel>
-          <View style={styles.printer}>
-            <PrinterPanel />
-          </View>
+          <PrinterPanel />
         </DevPanel>
       </View>
     </View>
@@ -59,5 +57,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.page,
   },
-  printer: { paddingHorizontal: spacing.lg },
 })

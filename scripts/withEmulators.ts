@@ -44,7 +44,7 @@ function runWithEmulators(scriptArguments: string[]): number {
   return runProgram('firebase', [
     'emulators:exec',
     ...['--project', PROJECT_ID, '--only', 'auth,firestore,functions'],
-    ...(keepsData ? ['--import', DATA_DIRECTORY, '--export-on-exit'] : []),
+    ...(keepsData ? [`--import=${DATA_DIRECTORY}`, `--export-on-exit=${DATA_DIRECTORY}`] : []),
     `tsx scripts/checkFunctions.ts && ${command}`,
   ])
 }

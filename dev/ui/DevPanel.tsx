@@ -1,10 +1,10 @@
 // A tab at the screen's edge that opens the controls of the browser's stand-ins.
 
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, Switch } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../components/AppText'
+import { SwitchField } from '../../components/form/ChoiceFields'
 import { Icon } from '../../components/Icon'
-import { ListRow } from '../../components/ListRow'
 import { Touchable } from '../../components/Touchable'
 import { colors, radius, spacing } from '../../lib/theme/tokens'
 import { useObservable } from '../observable'
@@ -19,17 +19,6 @@ const SWITCHES = [
   { name: 'areNotificationsDenied', label: 'Notifications denied' },
   { name: 'hasMailApp', label: 'Mail app installed' },
 ] as const
-
-type SwitchRowProps = { label: string; value: boolean; onChange: (value: boolean) => void }
-
-function SwitchRow({ label, value, onChange }: SwitchRowProps) {
-  return (
-    <ListRow
-      title={label}
-      trailing={<Switch aria-label={label} value={value} onValueChange={onChange} />}
-    />
-  )
-}
 
 function restartInLanguage(languageCode: string): void {
   updateSettings({ languageCode })
@@ -57,25 +46,28 @@ export function DevPanel({ children }: { children: ReactNode }) {
   return (
     <DevDialog title="Dev panel" onClose={() => setIsOpen(false)}>
       <RecordList />
-      {SWITCHES.map(({ name, label }) => (
-        <SwitchRow
-          key={name}
-          label={label}
-          value={currentSettings[name]}
-          onChange={(value) => updateSettings({ [name]: value })}
+      <View style={styles.controls}>
+        {SWITCHES.map(({ name, label }) => (
+          <SwitchField
+            key={name}
+            label={label}
+            value={currentSettings[name]}
+            onChange={(value) => updateSettings({ [name]: value })}
+          />
+        ))}
+        <SwitchField
+          label="System language: Vietnamese"
+          value={getLanguageCode() === 'vi'}
+          onChange={(isVietnamese) => restartInLanguage(isVietnamese ? 'vi' : 'en')}
         />
-      ))}
-      <SwitchRow
-        label="Vietnamese"
-        value={getLanguageCode() === 'vi'}
-        onChange={(isVietnamese) => restartInLanguage(isVietnamese ? 'vi' : 'en')}
-      />
-      {children}
+        {children}
+      </View>
     </DevDialog>
   )
 }
 
 const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   tab: {
     position: 'absolute',
     top: '45%',

@@ -1,6 +1,6 @@
 // Saves a screenshot and checks the screen's labels and contrast.
 
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import { expect, test, type Page } from '@playwright/test'
 import path from 'node:path'
 
