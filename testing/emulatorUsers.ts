@@ -2,7 +2,7 @@
 
 import { initializeApp } from 'firebase/app'
 import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth'
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite'
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite'
 import { connectFunctionsEmulator } from 'firebase/functions'
 import { emulators } from '../firebase.json'
 import type { NewStore } from '../lib/domain/store'
@@ -12,6 +12,9 @@ import type { AuthUser, Backend } from '../lib/firebase/types'
 import { buildNewStore, createTestId } from './factories'
 
 const FIREBASE_CONFIG = { projectId: 'demo-tillbook', apiKey: 'test-api-key' }
+
+// The SDK logs every failed request, which many tests cause on purpose.
+setLogLevel('silent')
 
 export type EmulatorUser = AuthUser & { clients: FirebaseClients; backend: Backend }
 
