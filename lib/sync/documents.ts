@@ -11,6 +11,7 @@ import type { Transaction } from '../database/transaction'
 import { businessDateSchema, FORMAT_VERSION, nameSchema } from '../domain/fields'
 import { recordSchemas, type Entity, type EntityRecord } from '../domain/records'
 import type { RemoteDocument } from '../firebase/remoteStoreTypes'
+import { yieldToEventLoop } from '../yieldToEventLoop'
 
 /** Bounds how long a commit keeps a sale waiting for the database. */
 const DOCUMENTS_PER_COMMIT = 100
@@ -71,7 +72,7 @@ export async function commitDocuments(
   stageProgress: (transaction: Transaction, documents: RemoteDocument[]) => Promise<void>,
 ): Promise<void> {
   for (let start = 0; start < documents.length; start += DOCUMENTS_PER_COMMIT) {
-    if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0))
+    if (start > 0) await yieldToEventLoop()
     const slice = documents.slice(start, start + DOCUMENTS_PER_COMMIT)
     await database.commit(async (transaction) => {
       await applyDocuments(transaction, entity, slice)
