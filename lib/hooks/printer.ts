@@ -7,12 +7,19 @@ import type { PaperWidth } from '../domain/printerSettings'
 import type { InvoiceView } from '../domain/receivables'
 import { PrintError } from '../printing/printError'
 import { getPrintQueue } from '../printing/printQueue'
+import type * as Receipt from '../printing/receipt'
 import { useDevice } from '../services'
 import { useLoadInvoiceDocument } from './invoiceDocument'
 import { useStore, useStoreSession } from './storeSession'
 import { useDatabaseQuery } from './useDatabaseQuery'
 
 type EncodeJob = (paperMm: PaperWidth) => Promise<Iterable<Uint8Array>>
+
+/** Evaluates the glyph atlas at the first print and not at start-up. */
+function loadReceiptModule(): typeof Receipt {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('../printing/receipt') as typeof Receipt
+}
 
 export function usePrinterSettings() {
   return useDatabaseQuery(['printerSettings'], readPrinterSettings)
@@ -36,10 +43,9 @@ export function usePrintReceipt() {
   const loadInvoiceDocument = useLoadInvoiceDocument()
   return useMutation({
     mutationFn: (view: InvoiceView) =>
-      runPrintJob(view.invoice.id, async (paperMm) => {
-        const { encodeReceipt } = await import('../printing/receipt')
-        return encodeReceipt(await loadInvoiceDocument(view), paperMm)
-      }),
+      runPrintJob(view.invoice.id, async (paperMm) =>
+        loadReceiptModule().encodeReceipt(await loadInvoiceDocument(view), paperMm),
+      ),
   })
 }
 
@@ -49,9 +55,8 @@ export function usePrintTestPage() {
   const runPrintJob = useRunPrintJob()
   return useMutation({
     mutationFn: () =>
-      runPrintJob('testPage', async (paperMm) => {
-        const { encodeTestPage } = await import('../printing/receipt')
-        return encodeTestPage(t, name, paperMm)
-      }),
+      runPrintJob('testPage', async (paperMm) =>
+        loadReceiptModule().encodeTestPage(t, name, paperMm),
+      ),
   })
 }

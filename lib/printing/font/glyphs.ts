@@ -7,7 +7,7 @@ import atlas from './atlas.json'
 export type FontName = keyof typeof atlas
 
 /** `bits` is base64, one bit per dot, in rows of `width` dots. Offsets are from the line's top. */
-type Glyph = [advance: number, left: number, top: number, width: number, bits: string]
+export type Glyph = [advance: number, left: number, top: number, width: number, bits: string]
 type Font = { lineHeight: number; glyphs: Record<string, Glyph> }
 
 const REPLACEMENT_CHARACTER = '?'
