@@ -1,14 +1,14 @@
 // The message that reminds a customer of the balance.
 
 import type { TFunction } from 'i18next'
-import { BanksObject } from 'vietnam-qr-pay'
 import type { BankAccount, Store } from '../../lib/domain/store'
+import { listBanks } from '../../lib/domain/vietQr'
 import type { Formatter } from '../../lib/i18n/formatter'
 
 type Reminder = { store: Store; customerName: string; balanceDue: number; date: string }
 
 function describeBankAccount({ bankBin, accountNumber, accountName }: BankAccount): string {
-  const bankName = Object.values(BanksObject).find(({ bin }) => bin === bankBin)?.shortName
+  const bankName = listBanks().find(({ bin }) => bin === bankBin)?.shortName
   return [bankName, accountNumber, accountName && `(${accountName})`].filter(Boolean).join(' ')
 }
 

@@ -49,7 +49,7 @@ export function DateFilter({ value, onChange }: DateFilterProps) {
         onPress={() => setIsOptionSheetOpen(true)}
       />
       {isOptionSheetOpen && (
-        <OptionSheet
+        <OptionSheet<DateOption>
           title={t('invoices.filter.dates')}
           options={options}
           value={isCustom ? 'custom' : value}
