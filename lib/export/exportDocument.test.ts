@@ -1,0 +1,287 @@
+import { ValueType } from 'exceljs'
+import { TEST_TODAY } from '../../testing/factories'
+import { createMockDevice } from '../../testing/mockServices'
+import {
+  addExpense,
+  addSale,
+  crossThresholdInThirdQuarter,
+  HOUSEHOLD_FIELDS,
+  listSheetRows,
+  loadWorkbook,
+} from '../../testing/reportFixtures'
+import { actAsStaff, addCustomer, openTestStore } from '../../testing/testStore'
+import { voidInvoice } from '../commands/sales'
+import { readStore } from '../database/queries/store'
+import { getPeriod } from '../domain/period'
+import { createI18n } from '../i18n/createI18n'
+import { createFormatter } from '../i18n/formatter'
+import { exportDocument } from './exportDocument'
+
+const STORE_NAME = "Mai's Corner Shop"
+const THIRD_QUARTER = getPeriod('quarter', '2026-08-15')
+const HEADING_ROW_COUNT = 3
+
+async function runExport(context, request = {}, language = 'en') {
+  const { files } = createMockDevice()
+  const onProgress = jest.fn()
+  const formatter = createFormatter(language, await context.database.read(readStore))
+  const { name } = await exportDocument(
+    { ...context, files, onProgress, formatter, t: createI18n(language).t },
+    { documentType: 'report', format: 'xlsx', period: getPeriod('month', TEST_TODAY), ...request },
+  )
+  return { name, bytes: files.saveExport.mock.calls[0][1], onProgress }
+}
+
+async function exportWorkbook(context, request, language) {
+  return loadWorkbook((await runExport(context, request, language)).bytes)
+}
+
+async function exportHtml(context, request) {
+  return (await runExport(context, { ...request, format: 'pdf' })).bytes.toString()
+}
+
+/** Returns the text of each table row's non-empty cells. */
+function listHtmlRows(markup) {
+  return [...markup.matchAll(/<tr[^>]*>(.*?)<\/tr>/gs)].map(([, row]) =>
+    row
+      .split(/<[^>]+>/)
+      .map((text) => text.trim())
+      .filter(Boolean),
+  )
+}
+
+async function openStoreWithSales() {
+  const context = await openTestStore()
+  await addSale(context, '2027-01-04', 220_000)
+  await addSale(context, '2027-01-05', 108_000, { taxCategory: 'food' })
+  await addExpense(context, { amount: 100_000, note: 'January' })
+  return context
+}
+
+async function openCrossingStore(fields = {}) {
+  const context = await openTestStore({ store: { ...HOUSEHOLD_FIELDS, ...fields } })
+  await crossThresholdInThirdQuarter(context, 2026)
+  return context
+}
+
+describe('exportDocument', () => {
+  test('rejects a staff member', async () => {
+    await expect(runExport(actAsStaff(await openTestStore()))).rejects.toMatchObject({
+      code: 'ownerOnly',
+    })
+  })
+
+  test('rejects during the first download', async () => {
+    await expect(
+      runExport(await openTestStore({ isHistoryComplete: false })),
+    ).rejects.toMatchObject({ code: 'historyIncomplete' })
+  })
+
+  test.each([
+    ['day', 'report_2027-01-11_Mais-Corner-Shop.xlsx'],
+    ['month', 'report_2027-01_Mais-Corner-Shop.xlsx'],
+    ['quarter', 'report_2027-Q1_Mais-Corner-Shop.xlsx'],
+    ['year', 'report_2027_Mais-Corner-Shop.xlsx'],
+  ])('names the file of a %s', async (periodType, expectedName) => {
+    const { name } = await runExport(await openTestStore(), {
+      period: getPeriod(periodType, TEST_TODAY),
+    })
+    expect(name).toBe(expectedName)
+  })
+
+  test('reports progress that never decreases', async () => {
+    const { onProgress } = await runExport(await openStoreWithSales())
+    const fractions = onProgress.mock.calls.flat()
+    expect(fractions.length).toBeGreaterThan(30)
+    expect(fractions).toEqual([...fractions].sort((a, b) => a - b))
+  })
+})
+
+describe('the report workbook', () => {
+  test('starts with the template columns, a row per category, expenses and net', async () => {
+    expect(listSheetRows(await exportWorkbook(await openStoreWithSales())).slice(2)).toEqual([
+      ['Period', 'Taxpayer', 'Tax ID', 'Category', 'Revenue', 'Rate', 'Tax due'],
+      ['January 2027', STORE_NAME, '0101234567', 'Goods', 220_000, 0.1, 20_000],
+      ['January 2027', STORE_NAME, '0101234567', 'Food service', 108_000, 0.08, 8000],
+      ['Total', 328_000, 28_000],
+      ['Expenses', 100_000],
+      ['Net', 228_000],
+    ])
+  })
+
+  test('logs a month by invoice, with real dates and times', async () => {
+    const [firstRow] = listSheetRows(await exportWorkbook(await openStoreWithSales()), 1).slice(
+      HEADING_ROW_COUNT,
+    )
+    expect(firstRow).toEqual([
+      new Date('2027-01-04'),
+      new Date('1899-12-30T09:41Z'),
+      expect.stringMatching(/^INV-/),
+      'Cash',
+      'Paid',
+      0,
+      20_000,
+      220_000,
+    ])
+  })
+
+  test('logs a quarter by day', async () => {
+    const context = await openStoreWithSales()
+    await addSale(context, '2027-01-04', 110_000)
+    const workbook = await exportWorkbook(context, { period: getPeriod('quarter', TEST_TODAY) })
+    expect(listSheetRows(workbook, 1).slice(HEADING_ROW_COUNT)).toEqual([
+      [new Date('2027-01-04'), 2, 0, 30_000, 330_000],
+      [new Date('2027-01-05'), 1, 0, 8000, 108_000],
+      ['Total', 3, 0, 38_000, 438_000],
+    ])
+  })
+
+  test('logs a void invoice without amounts', async () => {
+    const context = await openTestStore()
+    await voidInvoice(context, {
+      invoiceId: await addSale(context, TEST_TODAY, 5000),
+      reason: 'Mistake',
+    })
+    expect(listSheetRows(await exportWorkbook(context), 1)[HEADING_ROW_COUNT].at(-1)).toBe('Void')
+  })
+
+  test('lists the expenses', async () => {
+    expect(
+      listSheetRows(await exportWorkbook(await openStoreWithSales()), 2).slice(HEADING_ROW_COUNT),
+    ).toEqual([
+      [new Date(TEST_TODAY), 'Rent', 'Cash', 'January', 100_000],
+      ['Total', 100_000],
+    ])
+  })
+
+  test('keeps text that looks like a formula as a text cell', async () => {
+    const context = await openTestStore()
+    await addExpense(context, { note: '=1+1' })
+    const { type, value, numFmt } = (await exportWorkbook(context))
+      .getWorksheet('Expenses')
+      .getCell('D4')
+    expect({ type, value, numFmt }).toEqual({ type: ValueType.String, value: '=1+1', numFmt: '@' })
+  })
+
+  test('writes dollars with two decimals', async () => {
+    const context = await openTestStore({ store: { currency: 'USD' } })
+    await addSale(context, TEST_TODAY, 123_450)
+    const { value, numFmt } = (await exportWorkbook(context)).worksheets[0].getCell('E4')
+    expect({ value, numFmt }).toEqual({ value: 1234.5, numFmt: '#,##0.00' })
+  })
+
+  test('freezes the header of every sheet', async () => {
+    const { worksheets } = await exportWorkbook(await openStoreWithSales())
+    expect(worksheets.map(({ views }) => views[0])).toMatchObject(
+      Array(3).fill({ state: 'frozen', ySplit: HEADING_ROW_COUNT }),
+    )
+  })
+
+  test('adds the figures of form 01/CNKD to a quarter that is filed', async () => {
+    const workbook = await exportWorkbook(await openCrossingStore(), { period: THIRD_QUARTER })
+    expect(listSheetRows(workbook, 3).slice(HEADING_ROW_COUNT)).toEqual([
+      ['(a) Phân phối, cung cấp hàng hóa', 400_000_000, 4_000_000, 1_000_000],
+      ['(a) Earlier quarters of this year', 800_000_000, 8_000_000],
+      ['PIT reduction', -300_000],
+      ['Total', 12_000_000, 700_000],
+      ['Deduction used this year: 1,000,000,000\u00a0₫'],
+    ])
+  })
+})
+
+describe('the report PDF', () => {
+  test('has the same tax figures as the workbook', async () => {
+    const rows = listHtmlRows(await exportHtml(await openStoreWithSales()))
+    expect(rows.slice(1, 6).map((cells) => cells.slice(-3))).toEqual([
+      ['220,000', '10%', '20,000'],
+      ['108,000', '8%', '8,000'],
+      ['Total', '328,000', '28,000'],
+      ['Expenses', '100,000'],
+      ['Net', '228,000'],
+    ])
+  })
+
+  test('escapes markup in a customer’s name', async () => {
+    const context = await openTestStore()
+    await addSale(context, TEST_TODAY, 5000, {
+      customerId: await addCustomer(context, { name: '<b>Tea</b>' }),
+    })
+    expect(await exportHtml(context)).toContain('&#60;b&#62;Tea&#60;/b&#62;')
+  })
+
+  test('repeats the header of a sales log that fills two pages', async () => {
+    const context = await openTestStore()
+    for (let count = 0; count < 50; count++) await addSale(context, TEST_TODAY, 5000)
+    const headerRows = listHtmlRows(await exportHtml(context)).filter((cells) =>
+      cells.includes('Invoice'),
+    )
+    expect(headerRows).toHaveLength(2)
+  })
+})
+
+describe('the books', () => {
+  test('S1a-HKD lists prior revenue on its own row, then the days and the total', async () => {
+    const priorRevenue = { '2026-Q1': { goods: 30_000_000, food: 20_000_000, service: 0 } }
+    const request = { documentType: 'S1a-HKD', period: getPeriod('quarter', '2026-02-15') }
+    expect(
+      listSheetRows(await exportWorkbook(await openCrossingStore({ priorRevenue }), request)).slice(
+        8,
+        13,
+      ),
+    ).toEqual([
+      ['Ngày tháng', 'Diễn giải', 'Số tiền'],
+      ['A', 'B', '1'],
+      ['Doanh thu quý 1 trước khi dùng Tillbook', 50_000_000],
+      [new Date('2026-02-15'), 'Doanh thu bán hàng trong ngày', 400_000_000],
+      ['Tổng cộng', 450_000_000],
+    ])
+  })
+
+  test('S2a-HKD has a section for each category and the two tax totals', async () => {
+    const context = await openCrossingStore()
+    await addSale(context, '2026-09-01', 100_000_000, { taxCategory: 'service' })
+    const workbook = await exportWorkbook(context, {
+      documentType: 'S2a-HKD',
+      period: THIRD_QUARTER,
+    })
+    expect(listSheetRows(workbook).slice(8, -4)).toEqual([
+      ['Chứng từ', 'Diễn giải', 'Số tiền'],
+      ['Số hiệu', 'Ngày, tháng'],
+      ['A', 'B', 'C', '1'],
+      ['1. Ngành nghề: Phân phối, cung cấp hàng hóa'],
+      [new Date('2026-08-15'), 'Doanh thu bán hàng trong ngày', 400_000_000],
+      ['Tổng cộng (1)', 400_000_000],
+      ['Thuế GTGT', 4_000_000],
+      ['Thuế GTGT trên doanh thu các quý trước', 8_000_000],
+      ['Thuế TNCN', 1_500_000],
+      ['2. Ngành nghề: Dịch vụ, xây dựng không bao thầu nguyên vật liệu'],
+      [new Date('2026-09-01'), 'Doanh thu bán hàng trong ngày', 100_000_000],
+      ['Tổng cộng (2)', 100_000_000],
+      ['Thuế GTGT', 5_000_000],
+      ['Thuế TNCN', 0],
+      ['Thuế TNCN được giảm', -450_000],
+      ['Tổng số thuế GTGT phải nộp', 17_000_000],
+      ['Tổng số thuế TNCN phải nộp', 1_050_000],
+    ])
+  })
+
+  test('S2a-HKD leaves PIT empty after a year above 3 billion', async () => {
+    const context = await openCrossingStore({
+      priorRevenue: { '2025-Q4': { goods: 4e9, food: 0, service: 0 } },
+    })
+    const markup = await exportHtml(context, { documentType: 'S2a-HKD', period: THIRD_QUARTER })
+    expect(listHtmlRows(markup).at(-1)).toEqual(['Tổng số thuế TNCN phải nộp'])
+  })
+
+  test('a book’s PDF has Vietnamese dates and numbers when the app is in English', async () => {
+    const markup = await exportHtml(await openCrossingStore(), {
+      documentType: 'S1a-HKD',
+      period: THIRD_QUARTER,
+    })
+    expect(listHtmlRows(markup)).toContainEqual([
+      '15/08/2026',
+      'Doanh thu bán hàng trong ngày',
+      '400.000.000',
+    ])
+  })
+})

@@ -1,0 +1,38 @@
+// Creates and serialises Excel workbooks.
+
+import type * as ExcelJs from 'exceljs'
+
+/** exceljs is evaluated on the first call and not at start-up. */
+export function createWorkbook(): ExcelJs.Workbook {
+  // The package's default entry replaces the global Promise; the bare build does not.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { Workbook } = require('exceljs/dist/exceljs.bare.min.js') as typeof ExcelJs
+  return new Workbook()
+}
+
+export async function serializeWorkbook(workbook: ExcelJs.Workbook): Promise<Uint8Array> {
+  return new Uint8Array(await workbook.xlsx.writeBuffer())
+}
+
+/** A4 portrait, scaled to the width of one page. */
+export const A4_PAGE_SETUP: Partial<ExcelJs.PageSetup> = {
+  paperSize: 9,
+  fitToPage: true,
+  fitToWidth: 1,
+  fitToHeight: 0,
+}
+
+/** The height of one line of text, in points. */
+export const LINE_HEIGHT = 16
+export const TEXT_FORMAT = '@'
+export const DATE_FORMAT = 'dd/mm/yyyy'
+
+/** exceljs writes a Date's UTC fields, so the cell shows `businessDate` in every time zone. */
+export function toDateCell(businessDate: string): Date {
+  return new Date(`${businessDate}T00:00:00Z`)
+}
+
+/** `color` is a `#rrggbb` token. */
+export function toExcelColor(color: string): Partial<ExcelJs.Color> {
+  return { argb: `FF${color.slice(1).toUpperCase()}` }
+}
