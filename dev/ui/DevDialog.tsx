@@ -1,12 +1,16 @@
 // A dialog above the app. It renders outside the app's providers, as a system dialog would.
 
 import type { ReactNode } from 'react'
+import { I18nextProvider } from 'react-i18next'
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { IconButton } from '../../components/Button'
+import { createI18n } from '../../lib/i18n/createI18n'
 import { colors, radius, spacing } from '../../lib/theme/tokens'
 
 type DevDialogProps = { title: string; onClose: () => void; children: ReactNode }
+
+const i18n = createI18n('en')
 
 export function DevDialog({ title, onClose, children }: DevDialogProps) {
   return (
@@ -19,7 +23,9 @@ export function DevDialog({ title, onClose, children }: DevDialogProps) {
             </AppText>
             <IconButton icon="close" tone="secondary" label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
