@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { recordPayment } from '../../lib/commands/payments'
 import { readOpenInvoices } from '../../lib/database/queries/customers'
 import { createTestId } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
 import { actAsStaff, addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }))
 
 /** The customer bought for 450,000 on 23 December and for 310,000 today. */
 async function renderDebtor({ store, paidAmount, isStaff, syncStatus } = {}) {
@@ -44,7 +45,7 @@ test('a payment on the customer settles the oldest invoice first', async () => {
   const { readBalances } = await renderDebtor()
 
   await pressButton('Record payment')
-  fireEvent.changeText(await screen.findByLabelText('Amount'), '500000')
+  await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '500000')
   await pressButton('Save')
 
   await screen.findByText('260,000 ₫')
@@ -56,7 +57,7 @@ test('the payment sheet shows the transfer code for a transfer', async () => {
   await renderDebtor({ store: { bankAccount } })
   await pressButton('Record payment')
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Transfer' }))
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Transfer' }))
 
   expect(await screen.findByText('Scan to pay by bank transfer')).toBeOnTheScreen()
 })
@@ -97,7 +98,7 @@ test('an opening balance can be added later', async () => {
   await renderDebtor()
 
   await pressButton(/Add opening balance/)
-  fireEvent.changeText(await screen.findByLabelText('Amount'), '40000')
+  await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '40000')
   await pressButton('Save')
 
   expect(await screen.findByText('800,000 ₫')).toBeOnTheScreen()

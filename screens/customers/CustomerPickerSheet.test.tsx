@@ -1,17 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { readCustomers } from '../../lib/database/queries/customers'
 import { renderScreen } from '../../testing/renderScreen'
 import { addProduct, openTestStore } from '../../testing/testStore'
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }))
 
 async function startNewCustomer(searchQuery) {
   const context = await openTestStore()
   await addProduct(context)
   await renderScreen(context, 'NewSale')
   await pressButton(/^Bánh mì thịt/)
-  fireEvent.press(await screen.findByRole('radio', { name: 'On credit' }))
-  fireEvent.changeText(await screen.findByLabelText('Search name or phone'), searchQuery)
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'On credit' }))
+  await fireEventAsync.changeText(await screen.findByLabelText('Search name or phone'), searchQuery)
   await pressButton('New customer')
   return context
 }

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
 import { readCustomers } from '../../lib/database/queries/customers'
 import { readDaySummary } from '../../lib/database/queries/summaries'
 import { TEST_TODAY } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
 import { addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }))
 const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text)
+  fireEventAsync.changeText(await screen.findByLabelText(label), text)
 
 async function renderTwoDebtors() {
   const context = await openTestStore()

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { addOpeningBalance } from '../../lib/commands/customers'
 import { recordPayment } from '../../lib/commands/payments'
 import { completeSale, voidInvoice } from '../../lib/commands/sales'
@@ -9,7 +9,8 @@ import { actAsStaff, addCustomer, openTestStore, sellOnCredit } from '../../test
 
 const BANK_ACCOUNT = { bankBin: '970436', accountNumber: '0123456789', accountName: 'MAI' }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }))
 const readView = (context, invoiceId) =>
   context.database.read((reader) => readInvoice(reader, invoiceId))
 
@@ -132,7 +133,7 @@ describe('after Complete', () => {
     await renderSale({ completedFrom: 'NewSale' })
 
     await pressButton('Other')
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '108.000')
+    await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '108.000')
     await pressButton('Done')
 
     expect(await screen.findByRole('button', { name: '108,000' })).toBeSelected()
@@ -143,7 +144,7 @@ describe('after Complete', () => {
     await renderSale({ completedFrom: 'NewSale' })
 
     await pressButton('Other')
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '50000')
+    await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '50000')
     await pressButton('Done')
 
     expect(await screen.findByText('This is less than the total, 88,000 ₫')).toBeOnTheScreen()
@@ -186,7 +187,7 @@ describe('voiding', () => {
     const { context, invoiceId } = await renderSale()
     await openVoidSheet()
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), '   ')
+    await fireEventAsync.changeText(screen.getByLabelText('Reason'), '   ')
     await pressButton('Void')
 
     expect(await screen.findByText('Enter a reason')).toBeOnTheScreen()
@@ -239,7 +240,7 @@ describe('payments and refunds', () => {
     const { context, invoiceId } = await createCreditSale()
     await renderInvoice(context, invoiceId)
     await pressButton('Record payment')
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '40000')
+    await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '40000')
 
     const saveButton = screen.getByRole('button', { name: 'Save' })
     fireEvent.press(saveButton)
@@ -259,7 +260,7 @@ describe('payments and refunds', () => {
     await renderInvoice(context, invoiceId)
     await pressButton('Record payment')
 
-    fireEvent.changeText(await screen.findByLabelText('Amount'), text)
+    await fireEventAsync.changeText(await screen.findByLabelText('Amount'), text)
     await pressButton('Save')
 
     expect(await screen.findByText(message)).toBeOnTheScreen()

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEventAsync, screen } from '@testing-library/react-native'
 import { addOpeningBalance } from '../../lib/commands/customers'
 import { completeSale, voidInvoice } from '../../lib/commands/sales'
 import { buildCart, buildSaleLine, createTestId, TEST_TODAY } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
 import { addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }))
 
 function sellItem(context, nameSnapshot, { businessDate, ...cart } = {}) {
   const lines = [buildSaleLine({ nameSnapshot, unitPrice: 10_000 })]
@@ -125,7 +126,7 @@ test('an invoice is found by the last digits of its number', async () => {
   await renderScreen(context, 'SalesLog')
 
   await pressButton('Find by number')
-  fireEvent.changeText(screen.getByLabelText('Invoice number'), '2')
+  await fireEventAsync.changeText(screen.getByLabelText('Invoice number'), '2')
 
   expect(await screen.findByText('Rice')).toBeOnTheScreen()
   expect(screen.queryByText('Tea')).toBeNull()
@@ -135,7 +136,7 @@ test('an unknown number has no results', async () => {
   await renderScreen(await openTestStore(), 'SalesLog')
 
   await pressButton('Find by number')
-  fireEvent.changeText(screen.getByLabelText('Invoice number'), '482')
+  await fireEventAsync.changeText(screen.getByLabelText('Invoice number'), '482')
 
   expect(await screen.findByText('Nothing matches “482”')).toBeOnTheScreen()
 })
