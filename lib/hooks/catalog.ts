@@ -16,16 +16,16 @@ export { findProductsByCode } from '../database/queries/products'
 
 export type LowStockEvent = Extract<DatabaseEvent, { type: 'stockBecameLow' }>
 
-export function useActiveProducts() {
-  return useDatabaseQuery(['activeProducts'], readActiveProducts)
+export function useActiveProducts({ enabled = true } = {}) {
+  return useDatabaseQuery(['activeProducts'], readActiveProducts, { enabled })
 }
 
 export function useArchivedProducts({ enabled }: { enabled: boolean }) {
   return useDatabaseQuery(['archivedProducts'], readArchivedProducts, { enabled })
 }
 
-export function useStockLevels() {
-  return useDatabaseQuery(['stockLevels'], readStockLevels)
+export function useStockLevels({ enabled = true } = {}) {
+  return useDatabaseQuery(['stockLevels'], readStockLevels, { enabled })
 }
 
 export function useProduct(productId: string) {

@@ -4,10 +4,10 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '../../components/AppText'
 import { ErrorBanner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { DiscardGuard } from '../../components/form/DiscardGuard'
+import { FormErrorSummary } from '../../components/form/FormErrorSummary'
 import { Screen } from '../../components/Screen'
 import { useShowToast } from '../../components/Toast'
 import { canEditRecord } from '../../lib/commands/guards'
@@ -52,8 +52,7 @@ export function ProductEditor({ view, navigation, route: { params = {} } }: Prod
     values: view ? toProductFormValues(view, formatter) : createNewProductValues(category, params),
     resetOptions: { keepDirtyValues: true },
   })
-  const { dirtyFields, isSubmitted, errors } = formState
-  const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0
+  const { dirtyFields, errors } = formState
 
   const submitProduct = ({ input, onHandThousandths }: ProductFormOutput) =>
     saving.mutate(
@@ -73,7 +72,7 @@ export function ProductEditor({ view, navigation, route: { params = {} } }: Prod
   const newTitle = params.returnsToSale ? 'products.edit.createTitle' : 'products.edit.newTitle'
   const footer = !isReadOnly && (
     <>
-      {hasFieldErrors && <FieldErrorNotice />}
+      <FormErrorSummary errors={errors} />
       <ErrorBanner error={saving.error} />
       <Button
         label={t('common.save')}
@@ -99,15 +98,5 @@ export function ProductEditor({ view, navigation, route: { params = {} } }: Prod
         }
       />
     </Screen>
-  )
-}
-
-/** The invalid field can be scrolled out of view. */
-function FieldErrorNotice() {
-  const { t } = useTranslation()
-  return (
-    <AppText variant="caption" tone="error" align="center">
-      {t('products.edit.checkFields')}
-    </AppText>
   )
 }

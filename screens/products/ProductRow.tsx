@@ -5,10 +5,14 @@ import { AppText } from '../../components/AppText'
 import { Badge } from '../../components/Badge'
 import { ListRow } from '../../components/ListRow'
 import type { StockView } from '../../lib/database/queries/products'
-import type { Product } from '../../lib/domain/product'
+import type { ProductInput } from '../../lib/domain/product'
 import { useFormatter } from '../../lib/hooks/storeSession'
 
-type ProductRowProps = { product: Product; stock: StockView; onPress: () => void }
+type ProductRowProps = {
+  product: ProductInput
+  stock: Omit<StockView, 'hasSales'>
+  onPress?: () => void
+}
 
 function StockLabel({ product, stock }: Omit<ProductRowProps, 'onPress'>) {
   const { t } = useTranslation()

@@ -1,5 +1,6 @@
 // The catalog, with search and the low-stock and archived filters.
 
+import { useIsFocused } from '@react-navigation/native'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -21,9 +22,11 @@ import { useStockAdjustLabel } from './useStockAdjustLabel'
 const FILTERS: ProductFilter[] = ['all', 'lowStock', 'archived']
 
 function useFilteredProducts(filter: ProductFilter, query: string) {
-  const activeQuery = useActiveProducts()
-  const archivedQuery = useArchivedProducts({ enabled: filter === 'archived' })
-  const stockQuery = useStockLevels()
+  // Under the import screen, the catalog would otherwise be read and sorted after every commit.
+  const isFocused = useIsFocused()
+  const activeQuery = useActiveProducts({ enabled: isFocused })
+  const archivedQuery = useArchivedProducts({ enabled: isFocused && filter === 'archived' })
+  const stockQuery = useStockLevels({ enabled: isFocused })
   const getStock = stockQuery.data
   const lowStockItems = useMemo(
     () => getStock && activeQuery.data?.filter(({ product }) => getStock(product.id).isLow),

@@ -61,7 +61,7 @@ export function StockAdjustForm({
 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { reason: 'receive', quantity: '', note: '' },
+    defaultValues: { reason: 'receive' as const, quantity: '', note: '' },
   })
   const [reason, quantityText, noteText] = useWatch({
     control,

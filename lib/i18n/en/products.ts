@@ -45,7 +45,6 @@ export const products = {
     countWaits: 'The quantity can be corrected when earlier sales have downloaded.',
     readOnly: 'Someone else created this product, so you can view it but not change it.',
     isArchived: 'This product is archived and is not offered in sales.',
-    checkFields: 'Check the fields marked in red',
     saved: '{{name}} saved',
     restore: 'Restore product',
     restored: '{{name}} restored',

@@ -47,7 +47,6 @@ export const products: typeof english = {
     countWaits: 'Bạn có thể sửa tồn kho sau khi tải xong các đơn cũ.',
     readOnly: 'Mặt hàng này do người khác tạo nên bạn chỉ xem được, không sửa được.',
     isArchived: 'Mặt hàng này đã ngừng bán và không hiện khi bán hàng.',
-    checkFields: 'Hãy kiểm tra các ô viền đỏ',
     saved: 'Đã lưu {{name}}',
     restore: 'Bán lại mặt hàng',
     restored: 'Đã mở bán lại {{name}}',
