@@ -77,3 +77,11 @@ test('a deleted product shows as archived when a sale of it arrives', async () =
     { product: { id: product.id, archived: true } },
   ])
 })
+
+test('saving a product that a device with a faster clock deleted brings it back', async () => {
+  const context = await openTestStore()
+  const { id } = await addProduct(context)
+  await deleteProduct({ ...context, getNow: () => TEST_NOW + 3_600_000 }, id)
+  await saveProduct(context, { id, input: buildProductInput() })
+  expect(await context.database.read(readActiveProducts)).toHaveLength(1)
+})

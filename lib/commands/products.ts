@@ -2,6 +2,7 @@
 
 import { readProduct } from '../database/queries/products'
 import { readStoreTotals } from '../database/queries/store'
+import { productBuckets } from '../database/tables'
 import { MAX_PRODUCTS } from '../domain/limits'
 import type { Product, ProductInput } from '../domain/product'
 import { createRandomId } from '../domain/randomText'
@@ -25,8 +26,10 @@ export async function buildProductRecords(
   { id, input, onHandThousandths }: SaveProductInput,
 ): Promise<WritableRecord[]> {
   const previous = await readProduct(scope.transaction, id)
-  if (previous) assertCanEditRecord(scope, previous.product)
-  else if ((await readStoreTotals(scope.transaction)).productCount >= MAX_PRODUCTS) {
+  // Unlike `previous`, this is also set when another device deleted the product during the edit.
+  const stored = (await scope.transaction.get(productBuckets.getKey(id)))[id]
+  if (stored) assertCanEditRecord(scope, stored)
+  if (!previous && (await readStoreTotals(scope.transaction)).productCount >= MAX_PRODUCTS) {
     throw new RuleError('tooManyProducts', `the catalog already has ${MAX_PRODUCTS} products`)
   }
   const record: Product = {
@@ -34,7 +37,7 @@ export async function buildProductRecords(
     ...input,
     id,
     archived: previous?.product.archived ?? false,
-    updatedAt: getNextUpdatedAt(scope.now, previous?.product),
+    updatedAt: getNextUpdatedAt(scope.now, stored),
     deleted: false,
   }
   const records: WritableRecord[] = [{ entity: 'product', record }]
