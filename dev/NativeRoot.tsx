@@ -16,7 +16,7 @@ function getEmulatorHost(): string {
   return new URL(`http://${hostUri}`).hostname
 }
 
-const device = { ...createDevice(), googleSignIn: testGoogleSignIn }
+const device = createDevice(testGoogleSignIn)
 const services: Services = {
   openStorage: createAsyncStorage,
   backend: createEmulatorBackend(getEmulatorHost(), createSecurePersistence(device.secureStorage)),
