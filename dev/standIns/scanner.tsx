@@ -1,13 +1,12 @@
 // A camera whose view holds a typed code.
 
 import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, TextInput, View } from 'react-native'
 import { AppText } from '../../components/AppText'
-import { Button } from '../../components/Button'
-import { TextField } from '../../components/form/TextField'
 import { Icon } from '../../components/Icon'
+import { Touchable } from '../../components/Touchable'
 import type { Scanner, ScannerViewProps } from '../../lib/device/types'
-import { colors, radius, spacing } from '../../lib/theme/tokens'
+import { colors, radius, spacing, textStyles } from '../../lib/theme/tokens'
 import { createObservable, useObservable } from '../observable'
 import { settings } from './settings'
 
@@ -20,15 +19,17 @@ function CodeControls({ isHeld }: { isHeld: boolean }) {
   const toggleCode = () => heldCode.setValue(isHeld ? null : text.trim() || null)
   return (
     <View style={styles.controls}>
-      <View style={styles.field}>
-        <TextField
-          label="Code in front of the camera"
-          value={text}
-          onChange={setText}
-          onSubmitEditing={toggleCode}
-        />
-      </View>
-      <Button label={isHeld ? 'Take away' : 'Hold'} onPress={toggleCode} />
+      <TextInput
+        aria-label="Code to hold"
+        placeholder="Type a code"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={toggleCode}
+        style={[textStyles.body, styles.input]}
+      />
+      <Touchable onPress={toggleCode} style={styles.button}>
+        <AppText variant="labelStrong">{isHeld ? 'Take away' : 'Hold'}</AppText>
+      </Touchable>
     </View>
   )
 }
@@ -86,11 +87,9 @@ const styles = StyleSheet.create({
     bottom: spacing.sm,
     left: spacing.sm,
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radius.card,
+    borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  field: { flex: 1 },
+  input: { flex: 1, minWidth: 0, padding: spacing.sm },
+  button: { justifyContent: 'center', paddingHorizontal: spacing.md },
 })
