@@ -1,18 +1,14 @@
 // Printing receipts, sharing the invoice PDF, and VietQR.
 
-import type { Page } from '@playwright/test'
 import { QRPay } from 'vietnam-qr-pay'
 import { TEST_BANK_ACCOUNT } from '../testing/invoiceDocuments'
 import { readQrCode, showsText } from '../testing/printedPaper'
 import { addCustomer, addProduct, sellOnCredit } from '../testing/testStore'
 import { expect, test } from './support'
 import { pickPrinter, readLatestReceipt, scanQrCode, togglePrinterSwitch } from './support/printer'
+import { pressButton } from './support/steps'
 
 const MILK_TEA = { name: 'Trà sữa trân châu', price: 35_000, tracksStock: false }
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click()
-}
 
 function parseVietQr(payload: string | undefined) {
   const { isValid, consumer, amount } = new QRPay(payload)

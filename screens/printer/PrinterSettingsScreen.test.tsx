@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { updatePrinterSettings } from '../../lib/commands/printerSettings'
 import { readPrinterSettings } from '../../lib/database/queries/printerSettings'
 import { SCAN_DURATION_MS } from '../../lib/hooks/usePrinterScan'
@@ -20,7 +20,7 @@ async function openSettings(settings = {}) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
+  await fireEventAsync.press(await screen.findByRole('button', { name }))
 }
 
 /** Returns the scan's callbacks and its stop function. */
@@ -81,7 +81,7 @@ test('prints the test page at the chosen width', async () => {
   const { printers } = await openSettings({ printer })
   const connection = createMockConnection()
   printers.connect.mockResolvedValue(connection)
-  fireEvent.press(await screen.findByRole('radio', { name: '80 mm' }))
+  await fireEventAsync.press(await screen.findByRole('radio', { name: '80 mm' }))
   await pressButton('Print test page')
   await screen.findByText('Sent to the printer')
   expect(printOnPaper(connection.chunks).width).toBe(576)
@@ -91,7 +91,7 @@ test('forgets the printer after a confirmation', async () => {
   const { readSettings } = await openSettings({ printer })
   await pressButton('Forget')
   await screen.findByText('Forget PT-210?')
-  fireEvent.press(screen.getAllByRole('button', { name: 'Forget' }).at(-1))
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Forget' }).at(-1))
   await screen.findByRole('button', { name: 'Scan for printers' })
   expect((await readSettings()).printer).toBeNull()
 })
