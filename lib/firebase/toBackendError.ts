@@ -27,7 +27,6 @@ const CODES_BY_AUTH_CODE: Record<string, BackendErrorCode> = {
   'auth/invalid-user-token': 'unauthenticated',
   'auth/invalid-refresh-token': 'unauthenticated',
   'auth/user-not-found': 'unauthenticated',
-  'auth/user-disabled': 'unauthenticated',
 }
 
 /** Without a connection Firestore Lite reports `unknown` and Functions `internal`, as for HTTP 500. */

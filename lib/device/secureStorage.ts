@@ -1,0 +1,13 @@
+// The Keychain or Keystore, through expo-secure-store.
+
+import * as SecureStore from 'expo-secure-store'
+import type { SecureStorage } from './types'
+
+/** A token refresh may finish while the screen is locked. No value moves to another device. */
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+export const secureStorage: SecureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+}
