@@ -16,6 +16,7 @@ function ScannerView(props: ScannerViewProps) {
 export const scanner: Scanner = {
   async requestPermission() {
     const { VisionCamera } = await import('react-native-vision-camera')
+    if (VisionCamera.cameraPermissionStatus === 'authorized') return true
     return VisionCamera.requestCameraPermission()
   },
   ScannerView,
