@@ -7,8 +7,8 @@ import { deleteProduct, saveProduct } from '../lib/commands/products'
 import { completeSale, voidInvoice } from '../lib/commands/sales'
 import { adjustStock } from '../lib/commands/stock'
 import { readStoredVersion } from '../lib/database/apply/applyRecords'
-import { readInvoice } from '../lib/database/queries/invoices'
 import { readProduct } from '../lib/database/queries/products'
+import { getInvoiceKey } from '../lib/database/tables'
 import { createRandomId } from '../lib/domain/randomText'
 import type { EntityRecord } from '../lib/domain/records'
 import { buildCart, buildExpenseInput, buildProductInput, buildSaleLine } from './factories'
@@ -72,11 +72,11 @@ async function refundPayment(
 ): Promise<void> {
   const payment = pickItem(model.payments, choice)
   if (!payment) return
-  const [, view] = await Promise.all([
+  const [, { refunds }] = await Promise.all([
     runCommand({ groupId: payment.id.replace(/-0$/, ''), invoiceId: payment.invoiceId }),
-    device.read((reader) => readInvoice(reader, payment.invoiceId)),
+    device.read((reader) => reader.get(getInvoiceKey(payment.invoiceId))),
   ])
-  model.refundCandidates.push(...(view?.refunds ?? []))
+  model.refundCandidates.push(...refunds)
 }
 
 /** An action that the device's current data does not allow rejects with a RuleError. */

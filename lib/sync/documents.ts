@@ -13,8 +13,8 @@ import { recordSchemas, type Entity, type EntityRecord } from '../domain/records
 import type { RemoteDocument } from '../firebase/remoteStoreTypes'
 import { yieldToEventLoop } from '../yieldToEventLoop'
 
-/** Bounds how long a commit keeps a sale waiting for the database. */
-const DOCUMENTS_PER_COMMIT = 100
+/** Bounds how long a commit keeps a sale waiting. Other records are cheap enough to apply by the page. */
+const INVOICES_PER_COMMIT = 100
 
 export class NewerFormatError extends Error {
   constructor(path: string, formatVersion: number) {
@@ -71,9 +71,10 @@ export async function commitDocuments(
   documents: RemoteDocument[],
   stageProgress: (transaction: Transaction, documents: RemoteDocument[]) => Promise<void>,
 ): Promise<void> {
-  for (let start = 0; start < documents.length; start += DOCUMENTS_PER_COMMIT) {
+  const sliceSize = entity === 'invoice' ? INVOICES_PER_COMMIT : documents.length
+  for (let start = 0; start < documents.length; start += sliceSize) {
     if (start > 0) await yieldToEventLoop()
-    const slice = documents.slice(start, start + DOCUMENTS_PER_COMMIT)
+    const slice = documents.slice(start, start + sliceSize)
     await database.commit(async (transaction) => {
       await applyDocuments(transaction, entity, slice)
       await stageProgress(transaction, slice)

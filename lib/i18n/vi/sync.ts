@@ -12,7 +12,7 @@ export const sync: typeof english = {
     updateRequired: 'Cần cập nhật',
   },
   summary: {
-    synced: 'Mọi dữ liệu trên máy này đã được lưu lên mạng.',
+    synced: 'Sổ sách trên máy này đã được sao lưu đầy đủ lên đám mây.',
     pending: 'Các thay đổi mới đã lưu trên máy và đang được gửi đi.',
     syncing: 'Đang tải sổ sách của cửa hàng. Bạn vẫn bán hàng được.',
     offline: 'Cứ bán bình thường. Mọi thứ được lưu trên máy và sẽ tự gửi khi có mạng.',
