@@ -90,15 +90,17 @@ export function buildReport(
   }
 }
 
-/** Returns revenue by month for a year, and by day otherwise. Empty future periods are omitted. */
+/**
+ * Returns revenue by month for a year, and by day otherwise. The series starts at its first
+ * revenue and omits empty periods after `today`.
+ */
 export function listRevenueSeries({ period, days }: Report, today: string): Subtotal<Period>[] {
-  return listPeriods(period.type === 'year' ? 'month' : 'day', period)
-    .map((key) => ({
-      key,
-      amount: sumBy(days, ({ date, revenue }) =>
-        key.from <= date && date <= key.to ? revenue : 0,
-      ),
-    }))
+  const from = days.find(({ revenue }) => revenue > 0)?.date ?? period.from
+  return listPeriods(period.type === 'year' ? 'month' : 'day', { from, to: period.to })
+    .map((key) => {
+      const keyDays = days.filter(({ date }) => key.from <= date && date <= key.to)
+      return { key, amount: sumBy(keyDays, ({ revenue }) => revenue) }
+    })
     .filter(({ key, amount }) => key.from <= today || amount > 0)
 }
 

@@ -15,7 +15,7 @@ export function BarTable({ rows }: { rows: BarRow[] }) {
   const { fontScale } = useWindowDimensions()
   const largestAmount = Math.max(1, ...rows.map(({ amount }) => amount))
   const labels = rows.map(({ label }) => label)
-  const labelWidth = estimateColumnWidth(labels, fontScale)
+  const labelWidth = estimateColumnWidth(labels, fontScale) + spacing.sm
   const amountWidth = estimateColumnWidth([formatPlainMoney(largestAmount)], fontScale)
 
   const renderRow = ({ label, amount, onPress }: BarRow) => {

@@ -87,7 +87,7 @@ function HouseholdSummary({ report, onOpenPeriod }: { report: Report; onOpenPeri
       ) : (
         <QuarterLink period={period} onOpenPeriod={onOpenPeriod} />
       )}
-      <TaxTable report={report} />
+      {tax.rows.length > 0 && <TaxTable report={report} />}
       {declaration && <DeclarationCard period={period} statement={declaration} />}
       <NetCard report={report} />
       <TaxNotes report={report} />

@@ -9,10 +9,12 @@ import type { Report } from '../../lib/domain/report'
 import type { TaxRow } from '../../lib/domain/taxSummary'
 import { useFormatter } from '../../lib/hooks/storeSession'
 import { describeTaxRow } from '../../lib/i18n/describeTaxSummary'
-import { colors, spacing } from '../../lib/theme/tokens'
+import { colors, spacing, textStyles } from '../../lib/theme/tokens'
 import { estimateColumnWidth } from './columnWidth'
 
 type TableRow = { kind: 'header' | 'body' | 'total'; label: string; figures: string[] }
+/** `figureScale` is below 1 when the figures must shrink to fit the card. */
+type TableLayout = { columnWidths: number[]; isStacked: boolean; figureScale: number }
 
 const CARD_INSET = 2 * (spacing.lg + spacing.xl)
 const MIN_LABEL_WIDTH = 64
@@ -66,53 +68,69 @@ function TaxpayerHeading({ report: { store } }: { report: Report }) {
   )
 }
 
-/** When the figures leave a label too little width, each label moves to a line above them. */
-export function TaxTable({ report }: { report: Report }) {
+/** Labels move above their figures when they are long or the figures leave too little width. */
+function useTableLayout(rows: TableRow[], hasLongLabels: boolean): TableLayout {
   const { width, fontScale } = useWindowDimensions()
-  const rows = useTableRows(report)
-  const columnWidths = (rows[0]?.figures ?? []).map((_, index) =>
-    estimateColumnWidth(
-      rows.map(({ figures }) => figures[index] ?? ''),
-      fontScale,
-    ),
-  )
-  const labelWidth =
-    width - CARD_INSET - sumBy(columnWidths, (columnWidth) => columnWidth + spacing.sm)
-  const isStacked = report.tax.statement !== null || labelWidth < MIN_LABEL_WIDTH * fontScale
+  const columnWidths = (rows[0]?.figures ?? []).map((_, index) => {
+    const texts = rows.map(({ figures }) => figures[index] ?? '')
+    return estimateColumnWidth(texts, fontScale)
+  })
+  const availableWidth = width - CARD_INSET - columnWidths.length * spacing.sm
+  const figuresWidth = sumBy(columnWidths, (columnWidth) => columnWidth)
+  const figureScale = Math.min(1, availableWidth / figuresWidth)
+  return {
+    columnWidths: columnWidths.map((columnWidth) => columnWidth * figureScale),
+    isStacked: hasLongLabels || availableWidth - figuresWidth < MIN_LABEL_WIDTH * fontScale,
+    figureScale,
+  }
+}
 
+function TaxTableRow({ row, layout }: { row: TableRow; layout: TableLayout }) {
+  const { kind, label, figures } = row
+  const { columnWidths, isStacked, figureScale } = layout
+  const fontSize = textStyles[ROW_TEXT[kind].variant].fontSize * figureScale
+  const isStackedBody = isStacked && kind === 'body'
+  const renderFigure = (figure: string, index: number) => {
+    const isLast = index === figures.length - 1
+    return (
+      <AppText
+        key={index}
+        {...ROW_TEXT[kind]}
+        {...(isStackedBody && (isLast ? ROW_TEXT.total : { tone: 'secondary' }))}
+        align={isStacked && index === 0 && !isLast ? 'left' : 'right'}
+        isNumeric
+        style={{ fontSize, minWidth: columnWidths[index] }}
+      >
+        {figure}
+      </AppText>
+    )
+  }
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[label, ...figures].filter(Boolean).join(' ')}
+      style={[styles[kind], isStacked ? styles.stacked : styles.inline]}
+    >
+      {!(isStacked && kind === 'header') && (
+        <AppText {...ROW_TEXT[kind]} style={!isStacked && styles.label}>
+          {label}
+        </AppText>
+      )}
+      <View style={styles.figures}>{figures.map(renderFigure)}</View>
+    </View>
+  )
+}
+
+export function TaxTable({ report }: { report: Report }) {
+  const rows = useTableRows(report)
+  const layout = useTableLayout(rows, report.tax.statement !== null)
   return (
     <Card variant="report">
       <TaxpayerHeading report={report} />
       <View>
-        {rows.map(({ kind, label, figures }, rowIndex) => (
-          <View
-            key={rowIndex}
-            accessible
-            role="group"
-            aria-label={[label, ...figures].filter(Boolean).join(' ')}
-            style={[styles[kind], isStacked ? styles.stacked : styles.inline]}
-          >
-            {!(isStacked && kind === 'header') && (
-              <AppText {...ROW_TEXT[kind]} style={!isStacked && styles.label}>
-                {label}
-              </AppText>
-            )}
-            <View style={styles.figures}>
-              {figures.map((figure, index) => (
-                <AppText
-                  key={index}
-                  {...ROW_TEXT[kind]}
-                  align="right"
-                  isNumeric
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  style={[styles.figure, { width: columnWidths[index] }]}
-                >
-                  {figure}
-                </AppText>
-              ))}
-            </View>
-          </View>
+        {rows.map((row, index) => (
+          <TaxTableRow key={index} row={row} layout={layout} />
         ))}
       </View>
     </Card>
@@ -127,5 +145,4 @@ const styles = StyleSheet.create({
   stacked: { gap: 2 },
   label: { flex: 1 },
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  figure: { flexShrink: 1 },
 })

@@ -8,7 +8,7 @@ import { countTextLines, paginateRows } from '../pagination'
 import type { Book, BookRow } from './book'
 import { BOOK_LAYOUTS, DESCRIPTION_WIDTH, type BookLayout } from './bookLayout'
 
-const PAGE_CAPACITY = { firstPage: 28, laterPages: 37, lastPageFooter: 8 }
+const PAGE_CAPACITY = { firstPage: 30, laterPages: 38, lastPageFooter: 6 }
 
 const STYLES = `
   body { font: 13px/17px 'Times New Roman', 'Noto Serif', serif; }
@@ -17,6 +17,7 @@ const STYLES = `
   th, td, .total td { padding: 2px 6px; border: 1px solid ${colors.primary}; vertical-align: middle; }
   th { background: none; color: inherit; font-size: 13px; font-weight: 700; }
   th, .center, .date, .subtotal .description, .total .description { text-align: center; }
+  table { width: calc(100% - 1px); }
   table + table { break-before: page; }
   .letters th { font-weight: 400; }
   .masthead { display: flex; gap: 24px; }

@@ -17,7 +17,7 @@ import {
   type TableRow,
 } from './table'
 
-const LOG_ROWS_PER_PAGE = 40
+const LOG_ROWS_PER_PAGE = 42
 const PAGES_PER_BATCH = 5
 
 const STYLES = `
@@ -29,6 +29,7 @@ const STYLES = `
   .unbroken { white-space: nowrap; }
   .signatures { display: flex; margin-top: 28px; padding-bottom: 72px; text-align: center; break-inside: avoid; }
   .signatures > div { flex: 1; align-self: flex-end; }
+  .signatures + section { break-inside: avoid; }
   .log { break-before: page; }
   .log h2 { display: flex; justify-content: space-between; margin-top: 0; }
   .log h2 span + span { font-size: 11px; font-weight: 400; }
@@ -113,6 +114,13 @@ function renderSignatures({ t }: Locale): Html {
   `
 }
 
+function renderTaxSection(table: Table, formatter: Formatter): Html {
+  return html`<section>
+    <h2>${table.title}</h2>
+    ${renderTable(table, formatter)}
+  </section>`
+}
+
 type LogPage = { table: Table; pageLabel: string }
 
 function listLogPages(table: Table): LogPage[] {
@@ -146,12 +154,12 @@ export async function renderReportHtml(
   reportProgress: ReportProgress,
 ): Promise<string> {
   const { t, formatter } = locale
-  const taxSections = [taxSummary, declaration].map(
-    (table) =>
-      table &&
-      html`<h2>${table.title}</h2>
-        ${renderTable(table, formatter)}`,
-  )
+  const firstSections = [
+    renderHeader(report, locale),
+    renderTaxSection(taxSummary, formatter),
+    renderSignatures(locale),
+    declaration && renderTaxSection(declaration, formatter),
+  ]
   const logPages = [...listLogPages(salesLog), ...listLogPages(expenses)]
   const logSections: Html[] = []
   for (const page of logPages) {
@@ -163,6 +171,6 @@ export async function renderReportHtml(
     title: `${t('reports.document.title')} ${formatter.formatPeriod(report.period)}`,
     language: formatter.language,
     styles: STYLES,
-    body: html`${[renderHeader(report, locale), taxSections, renderSignatures(locale), logSections]}`,
+    body: html`${firstSections}${logSections}`,
   })
 }

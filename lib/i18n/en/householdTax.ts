@@ -10,7 +10,7 @@ export const householdTax = {
   vatDue: 'VAT due for {{period}}',
   threshold: {
     title: 'Revenue in {{year}}',
-    titleUntil: 'Revenue from 1 Jan to {{date}}',
+    titleUntil: 'Revenue up to {{date}}',
     ringLabel: 'Revenue against the tax threshold',
     of: 'Threshold {{threshold}}',
     below: 'No tax is due. Another {{amount}} of revenue this year is still tax-free.',

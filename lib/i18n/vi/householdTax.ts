@@ -12,7 +12,7 @@ export const householdTax: typeof english = {
   vatDue: 'Thuế GTGT phải nộp {{period}}',
   threshold: {
     title: 'Doanh thu năm {{year}}',
-    titleUntil: 'Doanh thu từ 01/01 đến {{date}}',
+    titleUntil: 'Từ đầu năm đến {{date}}',
     ringLabel: 'Doanh thu so với ngưỡng chịu thuế',
     of: 'Ngưỡng {{threshold}}',
     below: 'Chưa phải nộp thuế. Còn {{amount}} nữa mới tới ngưỡng của năm.',

@@ -6,7 +6,7 @@ export const reports: typeof english = {
     label: 'Kỳ báo cáo',
     types: { day: 'Ngày', month: 'Tháng', quarter: 'Quý', year: 'Năm' },
   },
-  tabs: { revenue: 'Doanh thu', tax: 'Thuế', sales: 'Sổ bán hàng', expenses: 'Chi phí' },
+  tabs: { revenue: 'Doanh thu', tax: 'Bảng thuế', sales: 'Sổ bán hàng', expenses: 'Chi phí' },
   revenue: 'Doanh thu',
   expenses: 'Chi phí',
   net: 'Còn lại',
