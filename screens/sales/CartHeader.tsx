@@ -77,7 +77,7 @@ export function CartHeader({
 const HANDLE_WIDTH = 40
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row' },
+  header: { flexDirection: 'row', paddingRight: spacing.xs },
   handle: {
     position: 'absolute',
     top: 6,

@@ -20,16 +20,13 @@ type CartLineRowProps = {
   onStep: (lineIndex: number, unitCount: number) => void
 }
 
-function StockWarning({ onHandThousandths, unit }: { onHandThousandths: number; unit: string }) {
+function useStockWarning(onHandThousandths: number | null, unit: string): string | null {
   const { t } = useTranslation()
   const { formatQuantity } = useFormatter()
-  return (
-    <AppText variant="captionStrong" tone="warning">
-      {onHandThousandths > 0
-        ? t('sales.line.aboveStock', { quantity: formatQuantity(onHandThousandths, unit) })
-        : t('sales.line.noStock')}
-    </AppText>
-  )
+  if (onHandThousandths === null) return null
+  return onHandThousandths > 0
+    ? t('sales.line.aboveStock', { quantity: formatQuantity(onHandThousandths, unit) })
+    : t('sales.line.noStock')
 }
 
 export const CartLineRow = memo(function CartLineRow({
@@ -46,13 +43,15 @@ export const CartLineRow = memo(function CartLineRow({
   const priceText = unit
     ? t('sales.line.perUnit', { price, unit })
     : t('sales.line.each', { price })
+  const details = note ? `${priceText} · ${note}` : priceText
+  const stockWarning = useStockWarning(insufficientStockThousandths, unit)
   const editLine = () => onEdit(lineIndex)
   return (
     // The quantity and the total also open the line. Assistive technology uses the inner button.
     <Pressable accessible={false} tabIndex={-1} onPress={editLine} style={styles.row}>
       <Touchable
         aria-label={t('sales.line.edit', { name })}
-        accessibilityHint={note ? `${priceText}, ${note}` : priceText}
+        accessibilityHint={stockWarning ? `${details}, ${stockWarning}` : details}
         onPress={editLine}
         style={styles.description}
       >
@@ -60,8 +59,13 @@ export const CartLineRow = memo(function CartLineRow({
           {name}
         </AppText>
         <AppText variant="caption" tone="secondary" numberOfLines={2}>
-          {note ? `${priceText} · ${note}` : priceText}
+          {details}
         </AppText>
+        {stockWarning && (
+          <AppText variant="captionStrong" tone="warning">
+            {stockWarning}
+          </AppText>
+        )}
       </Touchable>
       <View style={styles.figures}>
         <View style={styles.stepper}>
@@ -83,11 +87,6 @@ export const CartLineRow = memo(function CartLineRow({
           {formatPlainMoney(calculateLineTotal(line))}
         </AppText>
       </View>
-      {insufficientStockThousandths !== null && (
-        <View style={styles.warning}>
-          <StockWarning onHandThousandths={insufficientStockThousandths} unit={unit} />
-        </View>
-      )}
     </Pressable>
   )
 })
@@ -103,7 +102,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  description: { flexGrow: 1, flexBasis: 96, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  description: { flexGrow: 1, flexBasis: 112, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
   stepper: {
     flexDirection: 'row',
@@ -113,5 +112,4 @@ const styles = StyleSheet.create({
   },
   quantity: { minWidth: 20 },
   total: { minWidth: 68 },
-  warning: { width: '100%' },
 })

@@ -42,10 +42,12 @@ export function CartTotals({ cart, onEditDiscount }: { cart: Cart; onEditDiscoun
           {discountText}
         </AppText>
       </Touchable>
-      {isTaxIncluded && (
-        <AmountRow label={t('sales.cart.taxIncluded')} value={formatPlainMoney(taxTotal)} />
-      )}
-      <TotalRow label={t('common.total')} value={formatMoney(total)} hasRule={false} />
+      <View style={styles.passThrough}>
+        {isTaxIncluded && (
+          <AmountRow label={t('sales.cart.taxIncluded')} value={formatPlainMoney(taxTotal)} />
+        )}
+        <TotalRow label={t('common.total')} value={formatMoney(total)} hasRule={false} />
+      </View>
     </View>
   )
 }
@@ -56,7 +58,6 @@ const styles = StyleSheet.create({
   totals: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   // The touch target overlaps the neighbouring rows, which are not interactive.
   discount: {
-    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -64,4 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: DISCOUNT_TOUCH_PADDING,
   },
   discountAmount: { flex: 1 },
+  passThrough: { pointerEvents: 'none' },
 })

@@ -36,14 +36,13 @@ export function DraftRow({ draft, onResume, onDiscard }: DraftRowProps) {
   const details = [
     describeItemCount(draft.lines),
     isFromToday ? formatTime(draft.updatedAt) : formatDateTime(draft.updatedAt),
-    ...(isOwnDraft ? [] : [t('sales.drafts.savedByOther')]),
-  ]
+  ].join(' · ')
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
           title={name}
-          subtitle={details.join(' · ')}
+          subtitle={isOwnDraft ? details : `${details}\n${t('sales.drafts.savedByOther')}`}
           value={formatPlainMoney(total)}
           onPress={isOwnDraft ? onResume : undefined}
         />

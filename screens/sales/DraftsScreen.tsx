@@ -94,7 +94,7 @@ export default function DraftsScreen({ navigation }: ScreenProps<'Drafts'>) {
             <DraftList drafts={drafts} onResume={resumeDraft} />
           ) : (
             <EmptyState
-              icon="clipboard-text-clock-outline"
+              icon="clipboard-text-outline"
               message={t('sales.drafts.empty')}
               action={backToSale}
             />

@@ -1,6 +1,6 @@
 // The search field, the scan button and the product grid.
 
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { IconButton } from '../../components/Button'
@@ -27,7 +27,6 @@ type ProductBrowserProps = {
 export function ProductBrowser({ items, editor, entry }: ProductBrowserProps) {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
-  const deferredQuery = useDeferredValue(query)
   const [isScanning, setIsScanning] = useState(false)
   const { lines } = editor.cart
   const cartQuantities = useMemo(() => sumQuantitiesByProduct(lines), [lines])
@@ -72,7 +71,7 @@ export function ProductBrowser({ items, editor, entry }: ProductBrowserProps) {
       </View>
       <ProductGrid
         items={items}
-        query={deferredQuery}
+        query={query}
         cartQuantities={cartQuantities}
         onSelect={entry.addProduct}
       />

@@ -52,6 +52,7 @@ export const ProductGrid = memo(function ProductGrid({
 }: ProductGridProps) {
   const { data: getStock } = useStockLevels()
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+  // Not deferred: FlashList changes its layouts while rendering, so an abandoned render crashes it.
   const matches = useMemo(() => searchCatalog(items, query), [items, query])
   const list = useRef<FlashListRef<CatalogItem>>(null)
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query])

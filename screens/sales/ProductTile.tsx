@@ -10,6 +10,8 @@ import { useFormatter } from '../../lib/hooks/storeSession'
 import { colors, radius, spacing } from '../../lib/theme/tokens'
 import { CountBadge } from './CountBadge'
 
+export const TILE_MARGIN = 5
+
 type ProductTileProps = {
   product: Product
   cartQtyThousandths: number
@@ -77,8 +79,6 @@ export const ProductTile = memo(function ProductTile({
     </Touchable>
   )
 })
-
-export const TILE_MARGIN = 5
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: TILE_MARGIN },

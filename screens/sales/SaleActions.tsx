@@ -15,7 +15,7 @@ export function SaleActions() {
     <>
       <View>
         <IconButton
-          icon="clipboard-text-clock-outline"
+          icon="clipboard-text-outline"
           label={t('sales.drafts.open', { draftCount })}
           onPress={() => navigation.navigate('Drafts')}
         />
