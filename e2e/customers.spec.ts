@@ -28,7 +28,7 @@ test('a credit sale is partly paid, then paid, and takes no further payment', as
 
   await typePayment(page, '40000')
   await pressButton(page, 'Save')
-  await expect(page.getByText('Partly paid')).toBeVisible()
+  await expect(page.getByText('Partly paid · 60,000 ₫ due')).toBeVisible()
 
   await typePayment(page, '60001')
   await pressButton(page, 'Save')

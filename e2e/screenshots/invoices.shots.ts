@@ -89,6 +89,7 @@ test('a credit invoice and its void', async ({ createStore, openDevice, getNow, 
   await captureScreen(page, 'invoice-credit')
 
   await getButton(t('customers.payment.record')).click()
+  await getButton(t('customers.payment.fullBalance')).click()
   await page.getByRole('radio', { name: t('common.paymentMethod.transfer') }).click()
   await captureScreen(page, 'invoice-payment-transfer')
   await getButton(t('common.close')).click()

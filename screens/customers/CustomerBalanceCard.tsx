@@ -81,7 +81,12 @@ export function CustomerBalanceCard({ account }: { account: CustomerAccount }) {
   return (
     <Card style={styles.card}>
       <View style={styles.balance}>
-        <AppText tone="secondary">{t('customers.detail.owes')}</AppText>
+        <View style={styles.heading}>
+          <AppText tone="secondary">{t('customers.detail.owes')}</AppText>
+          <AppText tone="secondary" selectable>
+            {customer.phone}
+          </AppText>
+        </View>
         <HeroAmount>{formatMoney(balanceDue)}</HeroAmount>
         <AppText variant="caption" tone="secondary">
           {openInvoicesText}
@@ -100,4 +105,10 @@ export function CustomerBalanceCard({ account }: { account: CustomerAccount }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.xl },
   balance: { gap: 2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 })

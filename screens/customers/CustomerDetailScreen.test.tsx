@@ -56,6 +56,7 @@ test('the payment sheet shows the transfer code for a transfer', async () => {
   const bankAccount = { bankBin: '970436', accountNumber: '0123456789', accountName: '' }
   await renderDebtor({ store: { bankAccount } })
   await pressButton('Record payment')
+  await pressButton('Full balance')
 
   await fireEventAsync.press(await screen.findByRole('radio', { name: 'Transfer' }))
 

@@ -14,6 +14,7 @@ import { spacing } from '../../lib/theme/tokens'
 import type { ScreenProps } from '../../navigation/paramList'
 import { CustomerBalanceCard } from './CustomerBalanceCard'
 import { CustomerLedger } from './CustomerLedger'
+import { CustomerLinks } from './CustomerLinks'
 import { CustomerUnavailable } from './CustomerUnavailable'
 import { PaymentSheet } from './payments/PaymentSheet'
 
@@ -47,6 +48,7 @@ export default function CustomerDetailScreen({ navigation, route }: ScreenProps<
       <IncompleteHistoryBanner />
       {customer.deleted && <Banner message={t('customers.detail.deleted')} />}
       <CustomerBalanceCard account={account} />
+      <CustomerLinks customer={customer} />
     </View>
   )
 
@@ -66,5 +68,5 @@ export default function CustomerDetailScreen({ navigation, route }: ScreenProps<
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
 })

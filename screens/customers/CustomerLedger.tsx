@@ -13,7 +13,6 @@ import type { CustomerAccount } from '../../lib/hooks/customers'
 import { useCustomerPaymentGroups } from '../../lib/hooks/payments'
 import { spacing } from '../../lib/theme/tokens'
 import { CustomerInvoiceRow } from './CustomerInvoiceRow'
-import { CustomerLinks } from './CustomerLinks'
 import { PaymentDetailSheet } from './payments/PaymentDetailSheet'
 import { PaymentRow } from './payments/PaymentRow'
 
@@ -22,9 +21,7 @@ type Row =
   | { type: 'payment'; key: string; parts: PaymentGroup }
 
 type ListItem =
-  | { type: 'links'; key: string }
-  | { type: 'title'; key: string; title: string }
-  | (Row & { isFirst: boolean; isLast: boolean })
+  { type: 'title'; key: string; title: string } | (Row & { isFirst: boolean; isLast: boolean })
 
 function buildSection(title: string, rows: Row[]): ListItem[] {
   if (rows.length === 0) return []
@@ -56,7 +53,6 @@ export function CustomerLedger({ account, header }: CustomerLedgerProps) {
   const items: ListItem[] = [
     ...buildSection(t('customers.refund.due'), buildInvoiceRows(account.invoicesWithRefundDue)),
     ...buildSection(t('customers.detail.creditInvoices'), buildInvoiceRows(account.openInvoices)),
-    { type: 'links', key: 'links' },
     ...buildSection(t('customers.payment.listTitle'), buildPaymentRows(payments.data)),
   ]
 
@@ -75,13 +71,6 @@ export function CustomerLedger({ account, header }: CustomerLedgerProps) {
 
   const renderItem = ({ item }: { item: ListItem }) => {
     if (item.type === 'title') return <SectionHeader title={item.title} />
-    if (item.type === 'links') {
-      return (
-        <View style={styles.sectionEnd}>
-          <CustomerLinks customer={account.customer} />
-        </View>
-      )
-    }
     return (
       <View style={item.isLast && styles.sectionEnd}>
         <CardSegment isFirst={item.isFirst} isLast={item.isLast}>

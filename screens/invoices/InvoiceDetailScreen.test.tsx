@@ -160,6 +160,18 @@ describe('after Complete', () => {
     expect(screen.getByText('Scan to pay by bank transfer')).toBeOnTheScreen()
   })
 
+  test('shows the transfer code for a part payment by transfer', async () => {
+    const context = await openTestStore({ store: { bankAccount: BANK_ACCOUNT } })
+    const invoiceId = await completeSale(context, {
+      cart: buildCart({ paymentMethod: 'credit', customerId: await addCustomer(context) }),
+      partPayment: { amount: 5000, method: 'transfer' },
+    })
+    await renderInvoice(context, invoiceId, { completedFrom: 'NewSale' })
+
+    expect(screen.getByText('Scan to pay by bank transfer')).toBeOnTheScreen()
+    expect(screen.getByText('5,000 ₫')).toBeOnTheScreen()
+  })
+
   test('Next sale opens the screen that made the sale', async () => {
     await renderSale({ completedFrom: 'QuickSale' })
 
@@ -230,10 +242,22 @@ describe('payments and refunds', () => {
     await renderInvoice(context, invoiceId)
 
     await pressButton('Record payment')
+    await pressButton('Full balance')
     await pressButton('Save')
 
     await screen.findByText('Paid · On credit')
     expect(await readView(context, invoiceId)).toMatchObject({ balanceDue: 0, refundDue: 0 })
+  })
+
+  test('Save without an amount records nothing', async () => {
+    const { context, invoiceId } = await createCreditSale()
+    await renderInvoice(context, invoiceId)
+
+    await pressButton('Record payment')
+    await pressButton('Save')
+
+    expect(await screen.findByText('Enter an amount')).toBeOnTheScreen()
+    expect((await readView(context, invoiceId)).payments).toEqual([])
   })
 
   test('Save tapped twice records one payment', async () => {
@@ -253,7 +277,6 @@ describe('payments and refunds', () => {
   test.each([
     ['60001', 'This is more than the balance due, 60,000 ₫'],
     ['0', 'Enter an amount above 0'],
-    ['', 'Enter an amount'],
     ['11.5', /Enter an amount in digits/],
   ])('rejects the amount "%s" inline', async (text, message) => {
     const { context, invoiceId } = await createCreditSale({ paidAmount: 40_000 })
@@ -280,6 +303,7 @@ describe('payments and refunds', () => {
     await renderInvoice(context, invoiceId)
 
     await pressButton('Record refund')
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Cash' }))
     await pressButton('Save')
 
     expect(await screen.findByText('Refunded 40,000')).toBeOnTheScreen()

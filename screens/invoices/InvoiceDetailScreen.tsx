@@ -7,7 +7,7 @@ import { Button, ButtonRow } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { QueryContent } from '../../components/QueryContent'
 import { Screen } from '../../components/Screen'
-import type { InvoiceView } from '../../lib/domain/receivables'
+import { getUnrefundedAmount, type InvoiceView } from '../../lib/domain/receivables'
 import { useInvoice } from '../../lib/hooks/invoices'
 import { useFormatter, useHasOwnerRole } from '../../lib/hooks/storeSession'
 import { useIsHistoryComplete } from '../../lib/hooks/useSyncStatus'
@@ -28,6 +28,13 @@ type Settlement = 'payment' | 'refund'
 function getSettlement(view: InvoiceView, hasOwnerRole: boolean): Settlement | null {
   if (view.balanceDue > 0) return 'payment'
   return view.refundDue > 0 && hasOwnerRole ? 'refund' : null
+}
+
+/** Returns what is paid by transfer at the counter: the total, or a credit sale's part payment. */
+function getTransferAmount({ invoice, payments, refunds }: InvoiceView): number {
+  if (invoice.paymentMethod === 'transfer') return invoice.total
+  const partPayment = payments.find(({ groupId }) => groupId === invoice.id)
+  return partPayment?.method === 'transfer' ? getUnrefundedAmount(partPayment, refunds) : 0
 }
 
 function InvoiceNotices({ view: { invoiceVoid, balanceDue, refundDue } }: { view: InvoiceView }) {
@@ -61,7 +68,7 @@ function InvoiceDetail({ view, onNextSale }: { view: InvoiceView; onNextSale?: (
   const closeSheet = () => setOpenSheet(null)
   const { invoice } = view
   const isJustCompleted = onNextSale !== undefined
-  const isTakingMoney = isJustCompleted && view.status === 'paid' && invoice.total > 0
+  const isTakingMoney = isJustCompleted && view.status !== 'void' && invoice.total > 0
   const settlement = getSettlement(view, hasOwnerRole)
 
   const footer = (isJustCompleted || settlement) && (
@@ -92,9 +99,7 @@ function InvoiceDetail({ view, onNextSale }: { view: InvoiceView; onNextSale?: (
       footer={footer}
     >
       <InvoiceNotices view={view} />
-      {isTakingMoney && invoice.paymentMethod === 'transfer' && (
-        <TransferQr amount={invoice.total} memo={invoice.number} />
-      )}
+      {isTakingMoney && <TransferQr amount={getTransferAmount(view)} memo={invoice.number} />}
       <InvoiceCard view={view} />
       <InvoiceCustomerCard view={view} />
       <InvoiceDocumentActions view={view} isJustCompleted={isJustCompleted} />

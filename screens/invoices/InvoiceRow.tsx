@@ -20,7 +20,7 @@ function describeLines(t: TFunction, { lines }: Invoice): string {
   const [firstLine] = lines
   if (!firstLine) return t('common.openingBalance')
   const name = firstLine.nameSnapshot || firstLine.note || t('common.quickSale')
-  return lines.length > 1 ? `${name} +${lines.length - 1}` : name
+  return lines.length > 1 ? `${name}\u00a0+${lines.length - 1}` : name
 }
 
 export function InvoiceRow({ view: { invoice, status }, customerNames }: InvoiceRowProps) {

@@ -18,15 +18,16 @@ const STATUS_ICONS: Record<InvoiceStatus, IconName> = {
   void: 'cancel',
 }
 
-export function InvoiceSummary({ view: { invoice, status } }: { view: InvoiceView }) {
+export function InvoiceSummary({ view }: { view: InvoiceView }) {
   const { t } = useTranslation()
   const { formatDate, formatDateTime, formatMoney } = useFormatter()
+  const { invoice, status, balanceDue } = view
   const isVoid = status === 'void'
-  const statusLabel = t(`common.invoiceStatus.${status}`)
-  const badgeLabel =
-    status === 'credit' || status === 'partially_paid'
-      ? statusLabel
-      : `${statusLabel} · ${t(`common.paymentMethod.${invoice.paymentMethod}`)}`
+  const statusDetail =
+    balanceDue > 0
+      ? t('invoices.detail.amountDue', { amount: formatMoney(balanceDue) })
+      : t(`common.paymentMethod.${invoice.paymentMethod}`)
+  const badgeLabel = `${t(`common.invoiceStatus.${status}`)} · ${statusDetail}`
   const dateText =
     invoice.kind === 'sale' ? formatDateTime(invoice.createdAt) : formatDate(invoice.businessDate)
   return (

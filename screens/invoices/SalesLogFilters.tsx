@@ -99,8 +99,17 @@ function CustomerFilter({ value, onChange }: FilterProps<string | undefined>) {
 
 export function SalesLogFilters({ value, onChange }: FilterProps<FilterSelection>) {
   const { t } = useTranslation()
+  // A log that opens on a customer shows that chip first, where a narrow screen cannot hide it.
+  const [isCustomerFirst] = useState(value.customerId !== undefined)
+  const customerFilter = (
+    <CustomerFilter
+      value={value.customerId}
+      onChange={(customerId) => onChange({ ...value, customerId })}
+    />
+  )
   return (
     <ChipBar>
+      {isCustomerFirst && customerFilter}
       <DateFilter value={value.dates} onChange={(dates) => onChange({ ...value, dates })} />
       <StatusFilter value={value.status} onChange={(status) => onChange({ ...value, status })} />
       <OptionFilter
@@ -112,10 +121,7 @@ export function SalesLogFilters({ value, onChange }: FilterProps<FilterSelection
         value={value.paymentMethod}
         onChange={(paymentMethod) => onChange({ ...value, paymentMethod })}
       />
-      <CustomerFilter
-        value={value.customerId}
-        onChange={(customerId) => onChange({ ...value, customerId })}
-      />
+      {!isCustomerFirst && customerFilter}
     </ChipBar>
   )
 }

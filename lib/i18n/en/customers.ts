@@ -26,7 +26,6 @@ export const customers = {
   openingBalance: {
     add: 'Add opening balance',
     hint: 'What they already owe in your paper book. It does not count as revenue.',
-    shortHint: 'A debt from your paper book',
     date: 'Owed since',
     added: 'Opening balance added',
   },
@@ -66,7 +65,8 @@ export const customers = {
     method: 'Paid by',
     balanceDue: 'Balance due',
     remaining: '{{amount}} will still be owed',
-    settlesAll: 'Pays the balance in full',
+    fullBalance: 'Full balance',
+    settlesAll: 'Nothing will be left to pay',
     remainingOnCustomer: 'Pays the oldest invoices first. {{amount}} will still be owed.',
     aboveBalance: 'This is more than the balance due, {{balance}}',
     recorded: 'Payment of {{amount}} recorded',
@@ -81,7 +81,7 @@ export const customers = {
     takeBackMessage_one:
       'Use this for a payment entered by mistake. {{amount}} will no longer count as received.',
     takeBackMessage_other:
-      'Use this for a payment entered by mistake. {{amount}} will no longer count as received, on all {{count}} invoices that it paid.',
+      'Use this for a payment entered by mistake. {{amount}} will no longer count as received, on the {{count}} invoices that it paid.',
     takeBackConfirm: 'Take back',
     takeBackCancel: 'Keep payment',
     takeBackDone: 'Payment taken back',

@@ -12,6 +12,7 @@ export const invoices = {
     customer: 'Customer',
     paid: 'Paid so far',
     balanceDue: 'Balance due',
+    amountDue: '{{amount}} due',
     voided: 'Voided {{time}}: {{reason}}',
     nextSale: 'Next sale',
   },

@@ -28,7 +28,6 @@ export const customers: typeof english = {
   openingBalance: {
     add: 'Thêm nợ cũ',
     hint: 'Số tiền khách còn nợ trong sổ giấy. Khoản này không tính vào doanh thu.',
-    shortHint: 'Khoản nợ ghi trong sổ giấy',
     date: 'Nợ từ ngày',
     added: 'Đã thêm nợ cũ',
   },
@@ -68,7 +67,8 @@ export const customers: typeof english = {
     method: 'Trả bằng',
     balanceDue: 'Còn nợ',
     remaining: 'Khách sẽ còn nợ {{amount}}',
-    settlesAll: 'Trả hết nợ',
+    fullBalance: 'Trả hết',
+    settlesAll: 'Khách sẽ hết nợ',
     remainingOnCustomer: 'Trừ vào các đơn cũ nhất trước. Khách sẽ còn nợ {{amount}}.',
     aboveBalance: 'Số tiền này lớn hơn số còn nợ là {{balance}}',
     recorded: 'Đã thu {{amount}}',

@@ -14,6 +14,7 @@ export const invoices: typeof english = {
     customer: 'Khách hàng',
     paid: 'Khách đã trả',
     balanceDue: 'Còn nợ',
+    amountDue: 'chưa trả {{amount}}',
     voided: 'Đã hủy {{time}}: {{reason}}',
     nextSale: 'Bán tiếp',
   },

@@ -1,6 +1,6 @@
 // One payment and the invoices that it settled. The Owner can take it back.
 
-import { useState } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AmountRow } from '../../../components/AmountRow'
@@ -18,7 +18,8 @@ import { spacing } from '../../../lib/theme/tokens'
 import { RefundBadge } from './RefundBadge'
 import { TakeBackSheet } from './TakeBackSheet'
 
-function PaymentParts({ parts }: { parts: PaymentView[] }) {
+/** `action` is not docked, where a double tap would also press the confirmation that replaces it. */
+function PaymentParts({ parts, action }: { parts: PaymentView[]; action: ReactNode }) {
   const { t } = useTranslation()
   const { formatDateTime, formatMoney, formatPlainMoney } = useFormatter()
   const totals = calculatePaymentTotals(parts)
@@ -34,6 +35,7 @@ function PaymentParts({ parts }: { parts: PaymentView[] }) {
         </AppText>
         <RefundBadge totals={totals} />
       </View>
+      {action}
       <Divider />
       {parts.map(({ payment, invoiceNumber }) => (
         <AmountRow
@@ -73,8 +75,10 @@ export function PaymentDetailSheet({ groupId, onClose }: { groupId: string; onCl
     />
   )
   return (
-    <Sheet title={t('customers.payment.title')} footer={takeBackButton} onClose={onClose}>
-      <QueryContent query={query}>{() => <PaymentParts parts={parts} />}</QueryContent>
+    <Sheet title={t('customers.payment.title')} onClose={onClose}>
+      <QueryContent query={query}>
+        {() => <PaymentParts parts={parts} action={takeBackButton} />}
+      </QueryContent>
     </Sheet>
   )
 }

@@ -3,10 +3,12 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import { TotalRow } from '../../../components/AmountRow'
 import { ErrorBanner } from '../../../components/Banner'
 import { Button } from '../../../components/Button'
+import { Chip, ChipGroup } from '../../../components/Chip'
 import { SegmentedField } from '../../../components/form/ChoiceFields'
 import { FormField } from '../../../components/form/FormField'
 import { MoneyField } from '../../../components/form/NumberFields'
@@ -19,6 +21,7 @@ import { createMoneyTextSchema } from '../../../lib/domain/textFields'
 import { useFormatter } from '../../../lib/hooks/storeSession'
 import { useCommand, useNewRecordId } from '../../../lib/hooks/useCommand'
 import { useDevice } from '../../../lib/services'
+import { spacing } from '../../../lib/theme/tokens'
 import { TransferQr } from '../../bank/TransferQr'
 
 type PaymentSheetProps = {
@@ -39,7 +42,8 @@ export function PaymentSheet({ target, balanceDue, transferMemo, onClose }: Paym
   const amountTextSchema = createMoneyTextSchema(currency).pipe(positiveAmountSchema)
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ amount: amountTextSchema, method: tenderMethodSchema })),
-    defaultValues: { amount: formatPlainMoney(balanceDue), method: 'cash' as const },
+    // The amount starts empty, so that a double tap on the button under Save records nothing.
+    defaultValues: { amount: '', method: 'cash' as const },
   })
   const [amountText, method] = useWatch({ control, name: ['amount', 'method'] })
   const typedAmount = amountTextSchema.safeParse(amountText).data ?? 0
@@ -80,12 +84,21 @@ export function PaymentSheet({ target, balanceDue, transferMemo, onClose }: Paym
       />
       <FormField control={control} name="amount">
         {(field) => (
-          <MoneyField
-            {...field}
-            label={t('common.amount')}
-            hint={hint}
-            errorMessage={field.errorMessage ?? aboveBalanceMessage}
-          />
+          <View style={styles.amount}>
+            <MoneyField
+              {...field}
+              label={t('common.amount')}
+              hint={typedAmount > 0 ? hint : undefined}
+              errorMessage={field.errorMessage ?? aboveBalanceMessage}
+            />
+            <ChipGroup>
+              <Chip
+                label={t('customers.payment.fullBalance')}
+                isSelected={typedAmount === balanceDue}
+                onPress={() => field.onChange(formatPlainMoney(balanceDue))}
+              />
+            </ChipGroup>
+          </View>
         )}
       </FormField>
       <FormField control={control} name="method">
@@ -104,3 +117,7 @@ export function PaymentSheet({ target, balanceDue, transferMemo, onClose }: Paym
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  amount: { gap: spacing.xs },
+})

@@ -18,18 +18,19 @@ export function RefundSheet({ view, onClose }: { view: InvoiceView; onClose: () 
   const showToast = useShowToast()
   const methodOptions = useTenderMethodOptions()
   const command = useCommand(recordRefund)
-  const [method, setMethod] = useState<TenderMethod>('cash')
+  // No method is preselected, so that a double tap on the button under Save records nothing.
+  const [method, setMethod] = useState<TenderMethod | ''>('')
 
-  // mutateAsync reports the first of two taps. The second is rejected, because nothing is due by then.
-  const submit = () =>
-    command.mutateAsync({ invoiceId: view.invoice.id, method }).then(
-      () => {
-        showToast(t('customers.refund.recorded'))
-        onClose()
-      },
-      // The sheet shows command.error.
-      () => {},
-    )
+  const finishRefund = () => {
+    showToast(t('customers.refund.recorded'))
+    onClose()
+  }
+  const submit = () => {
+    if (method === '') return
+    // mutate would report only the second of two taps, which is rejected because nothing is due.
+    // A failure is shown through command.error.
+    command.mutateAsync({ invoiceId: view.invoice.id, method }).then(finishRefund, () => {})
+  }
 
   return (
     <ConfirmSheet
@@ -37,6 +38,7 @@ export function RefundSheet({ view, onClose }: { view: InvoiceView; onClose: () 
       message={t('customers.refund.message', { amount: formatMoney(view.refundDue) })}
       confirmLabel={t('common.save')}
       isLoading={command.isPending}
+      isConfirmDisabled={method === ''}
       error={command.error}
       onConfirm={submit}
       onClose={onClose}
