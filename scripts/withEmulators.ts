@@ -31,7 +31,7 @@ function runWithEmulators(scriptArguments: string[]): number {
     .map(quoteArgument)
     .join(' ')
   // `firebase emulators:exec` sets this variable, so a nested call reuses its emulators.
-  if (process.env.FIREBASE_EMULATOR_HUB) return runProgram('sh', ['-c', command])
+  if (process.env.FIRESTORE_EMULATOR_HOST) return runProgram('sh', ['-c', command])
 
   const missingPrerequisites = listMissingPrerequisites()
   if (missingPrerequisites.length > 0) {
