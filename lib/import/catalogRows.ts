@@ -18,6 +18,20 @@ export type ParsedCatalog = { products: ImportedProduct[]; rejectedRows: Rejecte
 const ROWS_PER_CHUNK = 250
 const TOTAL_KEYS = ['total', 'totals', 'grandtotal', 'tong', 'tongcong']
 
+function toHandleKey(handle = ''): string {
+  return handle
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\p{P}+$/u, '')
+}
+
+/** A second header line, such as `(VND)` under Price, has no name and no number. */
+function isUnitsRow({ rows, mapping }: CatalogTable, row: SheetRow): boolean {
+  if (row !== rows[0] || mapping.name?.some((column) => getCellText(row.cells[column])))
+    return false
+  return !row.cells.some((cell) => /\d/.test(getCellText(cell)))
+}
+
 function isRepeatedHeader({ headers, mapping }: CatalogTable, { cells }: SheetRow): boolean {
   const columns = [...(mapping.name ?? []), ...(mapping.price ?? [])]
   return columns.every(
@@ -86,12 +100,12 @@ export async function parseCatalogRows(
 
   for (const [index, row] of table.rows.entries()) {
     if (index % ROWS_PER_CHUNK === ROWS_PER_CHUNK - 1) await yieldToEventLoop()
-    if (isRepeatedHeader(table, row) || isTotalRow(table, row)) continue
+    if (isUnitsRow(table, row) || isRepeatedHeader(table, row) || isTotalRow(table, row)) continue
     const { rowNumber, cells } = row
     const reader = new RowReader(cells, format)
 
     // A variant row has no name of its own and shares the handle of the row that has it.
-    const handle = reader.readText('handle')
+    const handle = toHandleKey(reader.readText('handle'))
     const itemName = reader.readText('name') ?? (handle && namesByHandle.get(handle)) ?? ''
     if (handle) namesByHandle.set(handle, itemName)
     const variantLabel = readVariantLabel(reader, layout)

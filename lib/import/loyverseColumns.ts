@@ -38,20 +38,21 @@ export function recognizeLoyverseColumns(
 
   const itemHeaders = headers.slice(0, shopColumns[0])
   const variant = listOptionValueColumns(itemHeaders)
-  if (variant.length === 0) return null
+  const handle = itemHeaders.findIndex((text) => text !== '')
+  const name = handle + 2
+  if (variant.length === 0 || Math.min(...variant) <= name) return null
   const sampleRows = rows.slice(0, MAX_SAMPLE_ROWS)
   const tracksStock = itemHeaders.findIndex(
     (_, index) => index > Math.max(...variant) && isYesNoColumn(sampleRows, index),
   )
   if (tracksStock === -1) return null
 
-  const handle = itemHeaders.findIndex((text) => text !== '')
   const hasCompositeColumns = tracksStock - Math.max(...variant) > 2 + COMPOSITE_COLUMN_COUNT
   const barcode = tracksStock - 1 - (hasCompositeColumns ? COMPOSITE_COLUMN_COUNT : 0)
   return {
     handle: [handle],
     sku: [handle + 1],
-    name: [handle + 2],
+    name: [name],
     variant,
     cost: [barcode - 1],
     barcode: [barcode],

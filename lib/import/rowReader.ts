@@ -19,6 +19,8 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—]+|#?n\/?a|null|none|nan)$/i
 const SCIENTIFIC_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i
 /** A spreadsheet keeps 15 digits, and a code saved once as `8.93E+12` ends in zeros. */
 const ROUNDED_CODE_PATTERN = /^\d{16,}$|^(?=\d{12})[1-9]\d{0,5}0+$/
+/** A number format has grouped the digits, or they were copied as printed under the bars. */
+const GROUPED_CODE_PATTERN = /^\d{1,3}(?:[.,']\d{3}){2,}$|^[\d ]+$/
 const UPC_LENGTH = 12
 
 function hasValidCheckDigit(code: string): boolean {
@@ -51,6 +53,7 @@ export class RowReader {
     if (SCIENTIFIC_PATTERN.test(code) || (isNumeric && ROUNDED_CODE_PATTERN.test(code))) {
       throw this.createError('damagedCode', field)
     }
+    if (field === 'barcode' && GROUPED_CODE_PATTERN.test(code)) return code.replace(/\D/g, '')
     // A numeric cell cannot hold the leading zeros of a UPC-A.
     const isShortenedUpc =
       isNumeric && field === 'barcode' && /^\d{10,11}$/.test(code) && hasValidCheckDigit(code)
@@ -99,7 +102,7 @@ export class RowReader {
   }
 
   private listCells(field: ColumnField): Cell[] {
-    const allowsPlaceholder = !this.format.isVerbatim && field !== 'name'
+    const allowsPlaceholder = !this.format.isVerbatim && field !== 'name' && field !== 'variant'
     return (this.format.mapping[field] ?? [])
       .map((column) => this.cells[column] ?? '')
       .filter((cell) => {
@@ -114,7 +117,7 @@ export class RowReader {
     return text
       .normalize('NFC')
       .replace(/[\u200b\ufeff]/g, '')
-      .replace(/\s+/g, ' ')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
   }
 }

@@ -43,7 +43,7 @@ export async function parseXmlPart(
 ): Promise<void> {
   const partBytes = unzipSync(fileBytes, { filter: ({ name }) => name === path })[path]
   if (!partBytes) throw new Error(`workbook has no part ${path}`)
-  const parser = new SaxesParser({ position: false })
+  const parser = new SaxesParser({ position: false, xmlns: false } as const)
   parser.on('opentag', ({ name, attributes }) => onOpen?.(removePrefix(name), attributes))
   parser.on('text', (text) => onText?.(text))
   parser.on('cdata', (text) => onText?.(text))

@@ -3,8 +3,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Card } from '../../components/Card'
 import { ConfirmSheet } from '../../components/ConfirmSheet'
+import { EmptyState } from '../../components/EmptyState'
 import { ProgressBar } from '../../components/ProgressBar'
 import { Screen } from '../../components/Screen'
 import { useFormatter } from '../../lib/hooks/storeSession'
@@ -24,9 +24,9 @@ export function ImportProgress({ writtenCount, totalCount }: ImportProgressProps
   })
   return (
     <Screen title={t('catalogImport.title')}>
-      <Card variant="report">
+      <EmptyState icon="file-table-outline" message={t('catalogImport.keepOpen')}>
         <ProgressBar label={label} fraction={writtenCount / totalCount} />
-      </Card>
+      </EmptyState>
       {blockedAction && (
         <ConfirmSheet
           title={t('catalogImport.stop.title')}

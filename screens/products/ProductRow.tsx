@@ -17,6 +17,8 @@ type ProductRowProps = {
 function StockLabel({ product, stock }: Omit<ProductRowProps, 'onPress'>) {
   const { t } = useTranslation()
   const quantity = useFormatter().formatQuantity(stock.onHandThousandths, product.unit)
+  if (stock.isLow && stock.onHandThousandths === 0)
+    return <Badge tone="warning" label={t('products.outOfStock')} />
   if (stock.isLow) return <Badge tone="warning" label={t('products.lowStock', { quantity })} />
   const label = t('products.inStock', { quantity })
   if (stock.onHandThousandths < 0) return <Badge tone="error" label={label} />

@@ -71,7 +71,7 @@ export default function ProductsScreen({ navigation, route }: ScreenProps<'Produ
       />
       {hasOwnerRole && (
         <IconButton
-          icon="file-import-outline"
+          icon="file-upload-outline"
           label={t('products.list.importAction')}
           onPress={() => navigation.navigate('CatalogImport')}
         />

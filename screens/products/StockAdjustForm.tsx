@@ -92,6 +92,7 @@ export function StockAdjustForm({
   ).map((value) => ({ value, label: t(`common.movementReason.${value}`) }))
   const footer = (
     <>
+      <StockAdjustResult view={view} changeThousandths={changeThousandths} />
       <ErrorBanner error={adjustment.error} />
       <Button
         label={t('common.save')}
@@ -107,6 +108,9 @@ export function StockAdjustForm({
         <PickerField
           label={t('products.adjust.product')}
           text={product.name}
+          hint={t('products.adjust.current', {
+            quantity: formatQuantity(onHandThousandths, product.unit),
+          })}
           onPress={onChangeProduct}
         />
         {hasOwnerRole && (
@@ -133,7 +137,6 @@ export function StockAdjustForm({
           {(field) => <TextField {...field} label={t('common.note')} isOptional />}
         </FormField>
       </Card>
-      <StockAdjustResult view={view} changeThousandths={changeThousandths} />
       <DiscardGuard
         isDirty={quantityText !== '' || noteText !== ''}
         isSaved={savedView !== null}

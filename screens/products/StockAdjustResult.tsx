@@ -1,9 +1,7 @@
-// The on-hand quantity before and after an adjustment.
+// The effect of an adjustment. It sits in the dock, so that it stays in view above the keyboard.
 
 import { useTranslation } from 'react-i18next'
 import { AmountRow, TotalRow } from '../../components/AmountRow'
-import { Banner } from '../../components/Banner'
-import { Card } from '../../components/Card'
 import type { ProductView } from '../../lib/database/queries/products'
 import { useFormatter } from '../../lib/hooks/storeSession'
 import { formatQuantityChange } from './formatQuantityChange'
@@ -16,11 +14,7 @@ export function StockAdjustResult({ view, changeThousandths }: StockAdjustResult
   const { unit } = view.product
   const resultThousandths = view.onHandThousandths + changeThousandths
   return (
-    <Card variant="report">
-      <AmountRow
-        label={t('products.adjust.current')}
-        value={formatter.formatQuantity(view.onHandThousandths, unit)}
-      />
+    <>
       <AmountRow
         label={t('products.adjust.change')}
         value={formatQuantityChange(formatter, changeThousandths, unit)}
@@ -29,10 +23,9 @@ export function StockAdjustResult({ view, changeThousandths }: StockAdjustResult
       <TotalRow
         label={t('products.adjust.result')}
         value={formatter.formatQuantity(resultThousandths, unit)}
+        tone={resultThousandths < 0 ? 'error' : 'primary'}
+        hasRule={false}
       />
-      {changeThousandths < 0 && resultThousandths < 0 && (
-        <Banner tone="warning" icon="alert-outline" message={t('products.adjust.belowZero')} />
-      )}
-    </Card>
+    </>
   )
 }

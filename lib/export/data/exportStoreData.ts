@@ -3,6 +3,7 @@
 import type { TFunction } from 'i18next'
 import type { CommandContext } from '../../commands/context'
 import { assertHistoryComplete, assertOwnerRole } from '../../commands/guards'
+import { StorageWriteError } from '../../database/database'
 import { readCustomerNames, readCustomers } from '../../database/queries/customers'
 import { readProductsById, readRecordMonths } from '../../database/queries/dataExport'
 import {
@@ -64,9 +65,11 @@ export async function exportStoreData(
   }
   const savedFiles: SavedFile[] = []
   const saveFile = async (nameParts: string[], bytes: Uint8Array) => {
-    savedFiles.push(
-      await files.saveExport(buildFileName([...nameParts, store.name], 'xlsx'), bytes),
-    )
+    const fileName = buildFileName([...nameParts, store.name], 'xlsx')
+    const file = await files.saveExport(fileName, bytes).catch((cause: unknown) => {
+      throw new StorageWriteError(cause)
+    })
+    savedFiles.push(file)
   }
 
   const productWorkbook = new WorkbookWriter(defineSheets(t, ['products']), store.currency)
@@ -76,11 +79,11 @@ export async function exportStoreData(
       buildProductRow(context, product, getStock(product.id).onHandThousandths),
     ),
   )
-  await saveFile(['products'], productWorkbook.finish())
+  await saveFile(['products'], await productWorkbook.finish())
 
   const customerWorkbook = new WorkbookWriter(defineSheets(t, ['customers']), store.currency)
   await customerWorkbook.addRows('customers', customers.map(buildCustomerRow))
-  await saveFile(['customers'], customerWorkbook.finish())
+  await saveFile(['customers'], await customerWorkbook.finish())
 
   const months = recordMonths.filter((month) => getYear(month) === year)
   const createWorkbook = () => new WorkbookWriter(defineSheets(t, RECORD_SHEET_IDS), store.currency)
@@ -88,7 +91,7 @@ export async function exportStoreData(
   let partNumber = 1
   for (const [index, month] of months.entries()) {
     if (workbook.rowCount >= rowsPerFile) {
-      await saveFile(['records', `${year}-part${partNumber}`], workbook.finish())
+      await saveFile(['records', `${year}-part${partNumber}`], await workbook.finish())
       workbook = createWorkbook()
       partNumber += 1
     }
@@ -100,7 +103,7 @@ export async function exportStoreData(
   }
   await saveFile(
     ['records', partNumber === 1 ? `${year}` : `${year}-part${partNumber}`],
-    workbook.finish(),
+    await workbook.finish(),
   )
   return savedFiles
 }

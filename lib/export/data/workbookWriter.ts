@@ -25,15 +25,34 @@ const ROWS_PER_CHUNK = 500
 /** The fastest level, since compression runs in JavaScript on the device. */
 const COMPRESSION_LEVEL = 1
 
+function joinChunks(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length))
+  let offset = 0
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset)
+    offset += chunk.length
+  }
+  return bytes
+}
+
+/** Resolves after `zip.end()`, when the entries that were open at the same time have been emitted. */
+function collectZipBytes(zip: Zip): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = []
+  return new Promise((resolve, reject) => {
+    zip.ondata = (error, chunk, isFinal) => {
+      if (error) return reject(error)
+      chunks.push(chunk)
+      if (isFinal) resolve(joinChunks(chunks))
+    }
+  })
+}
+
 export class WorkbookWriter<SheetId extends string> {
   /** The rows of all sheets, without their headers. */
   rowCount = 0
-  private readonly chunks: Uint8Array[] = []
   private readonly sheets = {} as Record<SheetId, OpenSheet>
-  private readonly zip = new Zip((error, chunk) => {
-    if (error) throw error
-    this.chunks.push(chunk)
-  })
+  private readonly zip = new Zip()
+  private readonly fileBytes = collectZipBytes(this.zip)
 
   constructor(
     definitions: Record<SheetId, SheetDefinition>,
@@ -69,18 +88,12 @@ export class WorkbookWriter<SheetId extends string> {
   }
 
   /** Ends the file and returns its bytes. */
-  finish(): Uint8Array {
+  finish(): Promise<Uint8Array> {
     for (const { stream, pendingRows } of Object.values<OpenSheet>(this.sheets)) {
       stream.push(strToU8(pendingRows.join('') + WORKSHEET_END), true)
     }
     this.zip.end()
-    const bytes = new Uint8Array(sumBy(this.chunks, ({ length }) => length))
-    let offset = 0
-    for (const chunk of this.chunks) {
-      bytes.set(chunk, offset)
-      offset += chunk.length
-    }
-    return bytes
+    return this.fileBytes
   }
 
   private openPart(path: string): ZipDeflate {

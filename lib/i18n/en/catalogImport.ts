@@ -100,6 +100,7 @@ export const catalogImport = {
     catalogFull: 'A store can have at most 20,000 products.',
   },
   progress: 'Importing {{written}} of {{total}}…',
+  keepOpen: 'Keep Tillbook open until the import has finished',
   stop: {
     title: 'Stop importing?',
     message: 'Products imported so far stay. Import the same file again to add the rest.',

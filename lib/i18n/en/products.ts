@@ -18,6 +18,7 @@ export const products = {
   openPrice: 'Open price',
   inStock: '{{quantity}} in stock',
   lowStock: 'Low · {{quantity}} left',
+  outOfStock: 'Out of stock',
   onHand: 'On hand',
   notFound: 'This product has been deleted',
   edit: {
@@ -75,10 +76,9 @@ export const products = {
       damage: 'Quantity damaged or lost',
       count: 'Quantity counted',
     },
-    current: 'On hand now',
+    current: 'On hand now: {{quantity}}',
     change: 'Change',
     result: 'New on hand',
-    belowZero: 'This takes the stock below zero.',
     saved: '{{name}}: {{quantity}} on hand',
   },
   history: {

@@ -6,7 +6,7 @@ export const catalogImport: typeof english = {
   intro: {
     heading: 'Đưa danh sách hàng vào sổ',
     message: 'Chọn tệp Excel (.xlsx) hoặc CSV, tối đa 20.000 mặt hàng.',
-    sources: 'Từ phần mềm khác hoặc bảng tự lập',
+    sources: 'Từ phần mềm khác hoặc Excel',
     sourcesDetail: 'KiotViet, Loyverse, Square, Tillbook hoặc bảng bất kỳ có tên hàng và giá',
     preview: 'Xem trước rồi mới lưu',
     previewDetail: 'Chưa có gì được lưu cho đến khi bạn xem các thay đổi',
@@ -102,6 +102,7 @@ export const catalogImport: typeof english = {
     catalogFull: 'Cửa hàng chỉ chứa tối đa 20.000 mặt hàng.',
   },
   progress: 'Đang nhập {{written}}/{{total}}…',
+  keepOpen: 'Hãy để Tillbook mở cho đến khi nhập xong',
   stop: {
     title: 'Dừng nhập?',
     message: 'Hàng đã nhập vẫn được giữ. Nhập lại tệp này để thêm phần còn lại.',

@@ -10,7 +10,7 @@ export const products: typeof english = {
     importAction: 'Nhập danh mục hàng',
     filter: { all: 'Tất cả', lowStock: 'Sắp hết', archived: 'Ngừng bán' },
     empty: {
-      all: 'Chưa có hàng – hãy thêm mặt hàng đầu tiên',
+      all: 'Chưa có hàng – hãy thêm hàng để bán',
       lowStock: 'Không có mặt hàng nào sắp hết',
       archived: 'Không có mặt hàng nào ngừng bán',
     },
@@ -20,6 +20,7 @@ export const products: typeof english = {
   openPrice: 'Giá tùy nhập',
   inStock: 'Tồn {{quantity}}',
   lowStock: 'Sắp hết · còn {{quantity}}',
+  outOfStock: 'Hết hàng',
   onHand: 'Tồn kho',
   notFound: 'Mặt hàng này đã bị xóa',
   edit: {
@@ -77,10 +78,9 @@ export const products: typeof english = {
       damage: 'Số lượng hỏng hoặc mất',
       count: 'Số lượng đếm được',
     },
-    current: 'Tồn hiện tại',
+    current: 'Tồn hiện tại: {{quantity}}',
     change: 'Thay đổi',
     result: 'Tồn mới',
-    belowZero: 'Tồn kho sẽ bị âm.',
     saved: '{{name}}: tồn {{quantity}}',
   },
   history: {

@@ -1,0 +1,19 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { renderScreen } from '../../testing/renderScreen'
+import { addProduct, openTestStore, sellProduct } from '../../testing/testStore'
+
+test('opens the invoice of a sale', async () => {
+  const context = await openTestStore()
+  const product = await addProduct(context, { onHandThousandths: 5000 })
+  await sellProduct(context, product, 2000)
+  await renderScreen(context, 'StockHistory', { params: { productId: product.id } })
+  fireEvent.press(await screen.findByRole('button', { name: /Sale.*INV-.*−2/ }))
+  expect(await screen.findByText('Paid · Cash')).toBeOnTheScreen()
+})
+
+test('says so when a product has no movements', async () => {
+  const context = await openTestStore()
+  const { id: productId } = await addProduct(context)
+  await renderScreen(context, 'StockHistory', { params: { productId } })
+  expect(await screen.findByText('No stock movements yet')).toBeOnTheScreen()
+})
