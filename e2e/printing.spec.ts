@@ -6,7 +6,7 @@ import { readQrCode, showsText } from '../testing/printedPaper'
 import { addCustomer, addProduct, sellOnCredit } from '../testing/testStore'
 import { expect, test } from './support'
 import { pickPrinter, readLatestReceipt, scanQrCode, togglePrinterSwitch } from './support/printer'
-import { pressButton } from './support/steps'
+import { pressButton, pressRow } from './support/steps'
 
 const MILK_TEA = { name: 'Trà sữa trân châu', price: 35_000, tracksStock: false }
 
@@ -25,12 +25,14 @@ test('with Bluetooth off, Print is skipped and the invoice remains saved', async
   const { page } = device
   await togglePrinterSwitch(device, 'Bluetooth on')
   await pressButton(page, 'New Sale')
-  await pressButton(page, /^Trà sữa/)
+  await pressRow(page, MILK_TEA.name)
   await pressButton(page, 'Complete')
 
   await pressButton(page, 'Print')
 
-  await expect(page.getByText(/^Print skipped\. Bluetooth is off/)).toBeInViewport()
+  await expect(page.getByRole('dialog', { name: 'Print skipped' })).toContainText(
+    'Bluetooth is off',
+  )
   await device.restart()
   await pressButton(page, 'Sales Log')
   await expect(page.getByRole('button', { name: /INV-.*35,000/ })).toBeVisible()
@@ -48,7 +50,7 @@ test.describe('in Vietnamese', () => {
     await addProduct(store.owner, MILK_TEA)
     const device = await openDevice(store)
     const { page } = device
-    await pressButton(page, t('home.destination.Settings'))
+    await pressRow(page, t('home.destination.Settings'))
     await pressButton(page, t('settings.printer'))
     await pickPrinter(device, t)
     const automaticPrint = page
@@ -60,7 +62,7 @@ test.describe('in Vietnamese', () => {
     await device.restart()
 
     await pressButton(page, t('home.newSale'))
-    await pressButton(page, /^Trà sữa/)
+    await pressRow(page, MILK_TEA.name)
     await pressButton(page, t('sales.complete'))
 
     const paper = await readLatestReceipt(device)
@@ -77,18 +79,18 @@ test('a transfer sale shows a code for the account that the Owner saved', async 
   const store = await createStore()
   await addProduct(store.owner, MILK_TEA)
   const { page } = await openDevice(store)
-  await pressButton(page, 'Settings')
-  await pressButton(page, new RegExp(t('settings.bankAccount')))
+  await pressRow(page, 'Settings')
+  await pressRow(page, t('settings.bankAccount'))
   await pressButton(page, 'Bank: Choose a bank')
   await page.getByRole('searchbox').fill('vcb')
-  await pressButton(page, /^Vietcombank/)
+  await pressRow(page, 'Vietcombank')
   await page.getByRole('textbox', { name: 'Account number' }).fill('0123 456 789')
   await pressButton(page, 'Save')
   await expect(page.getByRole('button', { name: /0123456789/ })).toBeVisible()
   await pressButton(page, 'Back')
 
   await pressButton(page, 'New Sale')
-  await pressButton(page, /^Trà sữa/)
+  await pressRow(page, MILK_TEA.name)
   await page.getByRole('radio', { name: 'Transfer' }).click()
   await pressButton(page, 'Complete')
 
@@ -115,7 +117,7 @@ test.describe('an unpaid invoice', () => {
     await sellOnCredit(store.owner, await addCustomer(store.owner), 100_000)
     device = await openDevice(store)
     await pressButton(device.page, 'Sales Log')
-    await pressButton(device.page, /INV-/)
+    await pressRow(device.page, 'INV-')
   })
 
   test('has a code for its balance on the receipt', async ({ t }) => {

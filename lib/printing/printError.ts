@@ -16,6 +16,6 @@ export class PrintError extends Error {
   }
 }
 
-export function hasPrintErrorCode(error: unknown, code: PrintErrorCode): boolean {
-  return error instanceof PrintError && error.code === code
+export function getPrintErrorCode(error: unknown): PrintErrorCode | 'unexpected' {
+  return error instanceof PrintError ? error.code : 'unexpected'
 }

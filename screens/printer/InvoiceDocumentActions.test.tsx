@@ -28,7 +28,7 @@ async function openInvoice({
   return { device: services.device, connection }
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }))
 }
 
@@ -42,13 +42,32 @@ test('prints the receipt with the name of the customer', async () => {
 test('says that the print was skipped when Bluetooth is off', async () => {
   await openInvoice({ availability: 'poweredOff' })
   await pressButton('Print')
+  expect(await screen.findByRole('heading', { name: 'Print skipped' })).toBeOnTheScreen()
+  expect(screen.getByText(/^Bluetooth is off/)).toBeOnTheScreen()
+})
+
+test('prints on a second try after the printer stopped part-way', async () => {
+  const { connection } = await openInvoice()
+  connection.write.mockRejectedValueOnce(new Error('disconnected'))
+  await pressButton('Print')
+  await screen.findByRole('heading', { name: 'Print incomplete' })
+  await pressButton('Try again')
+  expect(await screen.findByText('Sent to the printer')).toBeOnTheScreen()
+})
+
+test('reports a skipped automatic print in a toast', async () => {
+  await openInvoice({
+    settings: { printsAfterSale: true },
+    completedFrom: 'NewSale',
+    availability: 'poweredOff',
+  })
   expect(await screen.findByText(/^Print skipped\. Bluetooth is off/)).toBeOnTheScreen()
 })
 
 test('leads to the system settings when the permission is denied', async () => {
   const { device } = await openInvoice({ availability: 'permissionDenied' })
   await pressButton('Print')
-  await pressButton(/Print skipped\. Allow Tillbook/)
+  await pressButton('Open settings')
   expect(device.openAppSettings).toHaveBeenCalled()
 })
 

@@ -1,7 +1,7 @@
 // The Print and Share PDF buttons of an invoice, with their notices.
 
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '../../components/Banner'
@@ -12,9 +12,9 @@ import type { InvoiceView } from '../../lib/domain/receivables'
 import { useShareInvoicePdf } from '../../lib/hooks/invoiceDocument'
 import { usePrintReceipt } from '../../lib/hooks/printer'
 import { useCommand } from '../../lib/hooks/useCommand'
-import { hasPrintErrorCode } from '../../lib/printing/printError'
+import { getPrintErrorCode } from '../../lib/printing/printError'
 import { spacing } from '../../lib/theme/tokens'
-import { describePrintError, PrintNotice } from './PrintNotice'
+import { describePrintError, PrintFailureSheet } from './PrintFailureSheet'
 
 type InvoiceDocumentActionsProps = {
   view: InvoiceView
@@ -29,26 +29,32 @@ export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumen
   const printJob = usePrintReceipt()
   const sharePdf = useShareInvoicePdf()
   const automaticPrint = useCommand(claimAutomaticPrint)
-  const openPrinterSettings = () => navigation.navigate('PrinterSettings')
+  const [shownError, setShownError] = useState<unknown>(null)
 
-  // A failure also gets a toast when its notice may be out of view.
+  const openPrinterSettings = () => {
+    setShownError(null)
+    navigation.navigate('PrinterSettings')
+  }
+  // A toast does not interrupt a seller who is counting change or has started the next sale.
+  const showErrorToast = (error: unknown) => {
+    const { title, cause } = describePrintError(t, error)
+    showToast(`${title}. ${cause}`)
+  }
   const printReceipt = async () => {
+    setShownError(null)
     try {
       await printJob.mutateAsync(view)
     } catch (error) {
-      if (!navigation.isFocused()) {
-        showToast(describePrintError(t, error))
-      } else if (hasPrintErrorCode(error, 'noPrinter')) {
-        printJob.reset()
-        openPrinterSettings()
-      }
+      if (!navigation.isFocused()) showErrorToast(error)
+      else if (getPrintErrorCode(error) === 'noPrinter') openPrinterSettings()
+      else setShownError(error)
     }
   }
   const printAutomatically = useEffectEvent(async () => {
     try {
       if (await automaticPrint.mutateAsync(view.invoice.id)) await printJob.mutateAsync(view)
     } catch (error) {
-      showToast(describePrintError(t, error))
+      showErrorToast(error)
     }
   })
   useEffect(() => {
@@ -57,7 +63,6 @@ export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumen
 
   return (
     <View style={styles.container}>
-      <PrintNotice job={printJob} onOpenPrinterSettings={openPrinterSettings} />
       {sharePdf.isError && (
         <Banner tone="error" icon="alert-circle-outline" message={t('printing.pdfFailed')} />
       )}
@@ -79,6 +84,15 @@ export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumen
           onPress={() => sharePdf.mutate(view)}
         />
       </ButtonRow>
+      {printJob.isSuccess && <Banner tone="success" icon="check" message={t('printing.sent')} />}
+      {shownError !== null && (
+        <PrintFailureSheet
+          error={shownError}
+          onRetry={printReceipt}
+          onOpenPrinterSettings={openPrinterSettings}
+          onClose={() => setShownError(null)}
+        />
+      )}
     </View>
   )
 }

@@ -37,7 +37,7 @@ function EmptyScanResult({ status }: { status: Exclude<ScanStatus, 'scanning'> }
       </EmptyState>
     )
   }
-  const openSettings = { label: t('printing.scan.openSettings'), onPress: openAppSettings }
+  const openSettings = { label: t('printing.openSettings'), onPress: openAppSettings }
   return (
     <EmptyState
       icon="bluetooth-off"

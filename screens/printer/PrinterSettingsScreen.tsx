@@ -2,7 +2,7 @@
 
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ErrorBanner } from '../../components/Banner'
+import { Banner, ErrorBanner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { EmptyState } from '../../components/EmptyState'
@@ -14,7 +14,7 @@ import { PAPER_WIDTHS, type PrinterSettings } from '../../lib/domain/printerSett
 import { usePrinterSettings, usePrintTestPage } from '../../lib/hooks/printer'
 import { useCommand } from '../../lib/hooks/useCommand'
 import { PrinterScanSheet } from './PrinterScanSheet'
-import { PrintNotice } from './PrintNotice'
+import { PrintFailureSheet } from './PrintFailureSheet'
 import { SavedPrinterCard } from './SavedPrinterCard'
 
 type ReceiptOptionsProps = {
@@ -82,7 +82,9 @@ export default function PrinterSettingsScreen() {
                 onForget={() => savePrinter(null)}
               />
               <ReceiptOptions settings={settings} onChange={update.mutate} />
-              <PrintNotice job={testPage} />
+              {testPage.isSuccess && (
+                <Banner tone="success" icon="check" message={t('printing.sent')} />
+              )}
             </>
           ) : (
             <EmptyState icon="printer-pos-outline" message={t('printing.settings.noPrinter')} />
@@ -90,6 +92,13 @@ export default function PrinterSettingsScreen() {
         }
       </QueryContent>
       {isScanOpen && <PrinterScanSheet onPick={savePrinter} onClose={() => setIsScanOpen(false)} />}
+      {testPage.isError && (
+        <PrintFailureSheet
+          error={testPage.error}
+          onRetry={testPage.mutate}
+          onClose={testPage.reset}
+        />
+      )}
     </Screen>
   )
 }

@@ -6,7 +6,7 @@ export const bankTransfer: typeof english = {
   memo: 'Nội dung: {{memo}}',
   unconfirmed: 'Tillbook không biết tiền đã về hay chưa. Hãy xem trong ứng dụng ngân hàng.',
   account: {
-    title: 'Tài khoản ngân hàng',
+    title: 'Ngân hàng',
     explanation:
       'Khách quét mã VietQR là có sẵn số tiền. Mã hiện khi khách chuyển khoản và trên hóa đơn còn nợ.',
     bank: 'Ngân hàng',
