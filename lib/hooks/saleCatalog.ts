@@ -48,8 +48,10 @@ export function searchCatalog(
 ): readonly CatalogItem[] {
   const matches = filterBySearchText(items, query)
   if (matches.length > 0 || !isCodeLike(query)) return matches
-  const products = findProductsByCode(items, query)
-  return items.filter(({ product }) => products.includes(product))
+  // The text filter is the cheaper of the two, and this runs on every keystroke.
+  const candidates = filterBySearchText(items, query.trim().replace(/^0+/, ''))
+  const products = findProductsByCode(candidates, query)
+  return candidates.filter(({ product }) => products.includes(product))
 }
 
 /** `data` is null when no archived product has `code`. */
