@@ -1,4 +1,5 @@
-import { addSale, HOUSEHOLD_FIELDS, listSheetRows, loadWorkbook } from '../testing/reportFixtures'
+import { listSheetRows, loadWorkbook } from '../testing/exportedWorkbook'
+import { addSale, HOUSEHOLD_FIELDS } from '../testing/reportFixtures'
 import { expect, test, type TestDevice } from './support'
 import { getFigure, pressButton } from './support/steps'
 

@@ -1,4 +1,5 @@
-import { addExpense, addSale, listSheetRows, loadWorkbook } from '../testing/reportFixtures'
+import { listSheetRows, loadWorkbook } from '../testing/exportedWorkbook'
+import { addExpense, addSale } from '../testing/reportFixtures'
 import { createTestEmail, expect, test } from './support'
 import { pressButton } from './support/steps'
 

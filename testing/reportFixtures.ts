@@ -1,6 +1,5 @@
-// Fills a test store for reports, and reads exported workbooks back.
+// Fills a test store for reports.
 
-import { Workbook } from 'exceljs'
 import type { CommandContext } from '../lib/commands/context'
 import { saveExpense } from '../lib/commands/expenses'
 import { completeSale } from '../lib/commands/sales'
@@ -29,21 +28,4 @@ export function addExpense(context: CommandContext, input: Partial<ExpenseInput>
 /** Sells 400 million of goods in each of the first three quarters of `year`. */
 export async function crossThresholdInThirdQuarter(context: CommandContext, year: number) {
   for (const month of ['02', '05', '08']) await addSale(context, `${year}-${month}-15`, 400_000_000)
-}
-
-export async function loadWorkbook(bytes: Uint8Array): Promise<Workbook> {
-  return new Workbook().xlsx.load(Buffer.from(bytes))
-}
-
-/** Returns each row's values, without empty cells and without the repeats of a merged cell. */
-export function listSheetRows(workbook: Workbook, sheetIndex = 0): unknown[][] {
-  const rows: unknown[][] = []
-  workbook.worksheets[sheetIndex].eachRow((row) => {
-    const values: unknown[] = []
-    row.eachCell((cell) => {
-      if (cell.master === cell && cell.value !== null) values.push(cell.value)
-    })
-    rows.push(values)
-  })
-  return rows
 }

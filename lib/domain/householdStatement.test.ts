@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { buildStore } from '../../testing/factories'
 import { sumBy } from './arithmetic'
 import { buildHouseholdStatement, getRequiredBook } from './householdStatement'

@@ -1,4 +1,5 @@
 import { ValueType } from 'exceljs'
+import { listSheetRows, loadWorkbook } from '../../testing/exportedWorkbook'
 import { TEST_TODAY } from '../../testing/factories'
 import { createMockDevice } from '../../testing/mockServices'
 import {
@@ -6,8 +7,6 @@ import {
   addSale,
   crossThresholdInThirdQuarter,
   HOUSEHOLD_FIELDS,
-  listSheetRows,
-  loadWorkbook,
 } from '../../testing/reportFixtures'
 import { actAsStaff, addCustomer, openTestStore } from '../../testing/testStore'
 import { voidInvoice } from '../commands/sales'

@@ -20,7 +20,7 @@ function listAmountColumns(report: Report, { t }: Locale): Column[] {
   return listAmountNames(report).map((name) => ({
     header: t(`reports.columns.${name}`),
     type: 'money',
-    width: name === 'revenue' ? 17 : 14,
+    width: name === 'revenue' ? 18 : 16,
   }))
 }
 
