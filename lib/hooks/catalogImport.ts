@@ -5,8 +5,7 @@ import { useId, useState } from 'react'
 import { importCatalog, planCatalogImport } from '../commands/catalogImport'
 import type { ImportPlan } from '../domain/importPlan'
 import { parseCatalogRows } from '../import/catalogRows'
-import type * as CatalogTableModule from '../import/catalogTable'
-import type { CatalogTable } from '../import/catalogTable'
+import type { CatalogTable, readCatalogTable } from '../import/catalogTable'
 import type { RejectedRow } from '../import/rowRejection'
 import { assertFileSize } from '../import/sheet'
 import { useDevice } from '../services'
@@ -17,7 +16,7 @@ export type PickedCatalog = { fileName: string; table: CatalogTable }
 export type ImportPreview = { plan: ImportPlan; rejectedRows: RejectedRow[] }
 
 /** Loads the CSV, zip and XML libraries on first use, and not at start-up. */
-function loadTableReader(): typeof CatalogTableModule {
+function loadTableReader(): { readCatalogTable: typeof readCatalogTable } {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('../import/catalogTable')
 }

@@ -20,7 +20,7 @@ const SCIENTIFIC_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i
 /** A spreadsheet keeps 15 digits, and a code saved once as `8.93E+12` ends in zeros. */
 const ROUNDED_CODE_PATTERN = /^\d{16,}$|^(?=\d{12})[1-9]\d{0,5}0+$/
 /** A number format has grouped the digits, or they were copied as printed under the bars. */
-const GROUPED_CODE_PATTERN = /^\d{1,3}(?:[.,']\d{3}){2,}$|^[\d ]+$/
+const GROUPED_CODE_PATTERN = /^\d{1,3}(?:[.,']\d{3}){2,}$|^\d+(?: \d+)+$/
 const UPC_LENGTH = 12
 
 function hasValidCheckDigit(code: string): boolean {

@@ -1,7 +1,7 @@
 // The catalog, with search and the low-stock and archived filters.
 
 import { useIsFocused } from '@react-navigation/native'
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IncompleteHistoryBanner } from '../../components/Banner'
@@ -54,8 +54,7 @@ export default function ProductsScreen({ navigation, route }: ScreenProps<'Produ
     route.params?.isLowStockOnly ? 'lowStock' : 'all',
   )
   const [query, setQuery] = useState('')
-  const deferredQuery = useDeferredValue(query)
-  const products = useFilteredProducts(filter, deferredQuery)
+  const products = useFilteredProducts(filter, query)
 
   const formatFilterLabel = (value: ProductFilter) => {
     const label = t(`products.list.filter.${value}`)
@@ -104,11 +103,7 @@ export default function ProductsScreen({ navigation, route }: ScreenProps<'Produ
       <QueryContent query={products}>
         {({ matches, getStock }) =>
           matches.length === 0 ? (
-            <ProductsEmptyState
-              filter={filter}
-              query={deferredQuery}
-              onShowAll={() => setFilter('all')}
-            />
+            <ProductsEmptyState filter={filter} query={query} onShowAll={() => setFilter('all')} />
           ) : (
             <ProductList
               key={filter}

@@ -1,6 +1,6 @@
 // The first step of Stock Adjust: finds a product that tracks stock.
 
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SectionHeader } from '../../components/Card'
@@ -19,21 +19,20 @@ export function StockProductPicker({ onSelect, onAddProduct }: StockProductPicke
   const productsQuery = useActiveProducts()
   const stockQuery = useStockLevels()
   const [query, setQuery] = useState('')
-  const deferredQuery = useDeferredValue(query)
   const matches = useMemo(() => {
     const items = productsQuery.data?.filter(({ product }) => product.tracksStock)
-    return searchCatalog(items ?? [], deferredQuery)
-  }, [productsQuery.data, deferredQuery])
+    return searchCatalog(items ?? [], query)
+  }, [productsQuery.data, query])
 
   const emptyState =
-    deferredQuery.trim() === '' ? (
+    query.trim() === '' ? (
       <EmptyState
         icon="package-variant"
         message={t('products.adjust.noProducts')}
         action={{ label: t('products.list.add'), onPress: onAddProduct }}
       />
     ) : (
-      <NoResultsState query={deferredQuery} />
+      <NoResultsState query={query} />
     )
   return (
     <>

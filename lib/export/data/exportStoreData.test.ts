@@ -1,5 +1,5 @@
 import { Workbook } from 'exceljs'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { parseXlsx } from '../../../testing/catalogFiles'
 import { buildExpenseInput, createTestId } from '../../../testing/factories'
 import {
