@@ -1,12 +1,13 @@
 // The root component. The entry point hands it the services of the phone, or their stand-ins.
 
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, useSyncExternalStore } from 'react'
 import { UiProviders } from './components/UiProviders'
 import { AccountActionsProvider } from './lib/hooks/accountActions'
+import { createQueryClient } from './lib/hooks/createQueryClient'
 import { readChosenLanguage } from './lib/hooks/language'
 import { createI18n, toLanguage } from './lib/i18n/createI18n'
 import { ServicesProvider, type Services } from './lib/services'
@@ -19,12 +20,7 @@ function createAppState(services: Services) {
   return {
     controller: new SessionController(services),
     i18n: createI18n(toLanguage(services.device.getLocale().languageCode)),
-    queryClient: new QueryClient({
-      defaultOptions: {
-        queries: { networkMode: 'always', retry: false, gcTime: 0 },
-        mutations: { networkMode: 'always', gcTime: 0 },
-      },
-    }),
+    queryClient: createQueryClient(),
   }
 }
 

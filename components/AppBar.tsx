@@ -1,6 +1,6 @@
 // The bar at the top of a screen: an uppercase title under the store's name.
 
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, MIN_TOUCH_SIZE, spacing } from '../lib/theme/tokens'
@@ -10,9 +10,11 @@ type AppBarProps = { title: string; caption: string; leading?: ReactNode; action
 
 export function AppBar({ title, caption, leading, actions }: AppBarProps) {
   const { top } = useSafeAreaInsets()
+  // Both sides are as wide as the actions, which keeps the title centred.
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE)
   return (
     <View style={[styles.bar, { paddingTop: top + spacing.xs }]}>
-      <View style={styles.side}>{leading}</View>
+      <View style={[styles.side, { minWidth: actionsWidth }]}>{leading}</View>
       <View style={styles.titles}>
         <AppText variant="caption" tone="secondary" align="center" numberOfLines={1}>
           {caption}
@@ -27,7 +29,12 @@ export function AppBar({ title, caption, leading, actions }: AppBarProps) {
           {title}
         </AppText>
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View
+        onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+        style={styles.side}
+      >
+        {actions}
+      </View>
     </View>
   )
 }
@@ -42,8 +49,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.appBar,
   },
-  side: { width: 2 * MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
-  actions: { justifyContent: 'flex-end' },
+  side: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
   titles: { flex: 1 },
   title: { textTransform: 'uppercase' },
 })

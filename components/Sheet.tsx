@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, spacing } from '../lib/theme/tokens'
 import { AppText } from './AppText'
 import { IconButton } from './Button'
+import { useTapShield } from './TapShield'
 
 const ENTER_DURATION_MS = 160
 const ENTER_DISTANCE = 48
@@ -50,6 +51,8 @@ export function Sheet({ title, onClose, footer, layout = 'form', children }: She
   const progress = useEnterProgress()
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTER_DISTANCE, 0] })
 
+  useTapShield()
+
   // A field of the screen underneath must not keep the keyboard. The portal mounts its fields later.
   useLayoutEffect(() => Keyboard.dismiss(), [])
 
@@ -61,10 +64,13 @@ export function Sheet({ title, onClose, footer, layout = 'form', children }: She
     return () => subscription.remove()
   }, [onClose])
 
+  // A tap that is meant to hide the keyboard must not discard what was typed.
+  const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())
+
   return (
     <Portal>
       <Animated.View style={[styles.backdrop, { opacity: progress }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={handleBackdropPress} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { paperTheme } from '../lib/theme/libraryThemes'
+import { TapShieldProvider } from './TapShield'
 import { ToastProvider } from './Toast'
 
 export function UiProviders({ i18n, children }: { i18n: i18n; children: ReactNode }) {
@@ -14,9 +15,11 @@ export function UiProviders({ i18n, children }: { i18n: i18n; children: ReactNod
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <PaperProvider theme={paperTheme}>
-            <ToastProvider>{children}</ToastProvider>
-          </PaperProvider>
+          <TapShieldProvider>
+            <ToastProvider>
+              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            </ToastProvider>
+          </TapShieldProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </I18nextProvider>

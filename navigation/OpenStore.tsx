@@ -38,7 +38,7 @@ export function OpenStore(props: OpenStoreProps) {
     queryKey: ['initialStore', userId, storeId],
     queryFn: () => database.read(readStore),
     enabled: isCatalogReady,
-    staleTime: Infinity,
+    gcTime: 0,
   })
 
   if (!isCatalogReady) return <PreparingStoreScreen syncEngine={syncEngine} />

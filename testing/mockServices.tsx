@@ -90,6 +90,7 @@ export function createMockSyncEngine(overrides = {}) {
     isCatalogReady: true,
     download: null,
     blocker: null,
+    runFailure: null,
     ...overrides,
   }
   return {

@@ -1,6 +1,7 @@
 // Replaces native modules with the mocks that their libraries publish.
 
-import { configure } from '@testing-library/react-native'
+import { notifyManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -24,3 +25,6 @@ jest.mock('expo-font', () => ({
 }))
 
 configure({ asyncUtilTimeout: 15_000 })
+
+// React Query notifies its observers from a timer, outside the test's own act() calls.
+notifyManager.setNotifyFunction((notify) => act(notify))

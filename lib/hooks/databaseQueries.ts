@@ -1,23 +1,12 @@
 // Connects React Query to the database: a commit refreshes the queries that read the tables it changed.
 
-import { QueryClient, type Query } from '@tanstack/react-query'
+import type { Query } from '@tanstack/react-query'
 import type { Database } from '../database/database'
 import type { Reader } from '../database/transaction'
+import { createQueryClient } from './createQueryClient'
 
 export class DatabaseQueries {
-  readonly client = new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: Infinity,
-        // A result is dropped when a commit outdates it, not after a delay.
-        gcTime: Infinity,
-        structuralSharing: false,
-      },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  })
+  readonly client = createQueryClient()
   private readonly tablesByQueryName = new Map<unknown, Set<string>>()
 
   constructor(private readonly database: Database) {}

@@ -81,8 +81,8 @@ export class SessionController {
 
   leaveStore = async (memberId: string): Promise<void> => {
     const user = this.getUser()
-    const { storeId, role, syncEngine } = this.getSession()
-    await syncEngine.syncNow()
+    const { storeId, role } = this.getSession()
+    await this.pushPendingChanges()
     await this.services.backend.account.removeMember({ storeId, memberId })
     await this.enter({ user, membership: { storeId, role, status: 'removed' } })
   }
@@ -97,7 +97,7 @@ export class SessionController {
 
   deleteAccount = async (): Promise<void> => {
     const { userId } = this.getUser()
-    if (this.state.phase === 'open') await this.state.session.syncEngine.syncNow()
+    await this.pushPendingChanges()
     const storeIds = await this.databases.listStoreIds(userId)
     for (const storeId of storeIds) {
       const database = await this.databases.open(userId, storeId)
@@ -128,6 +128,12 @@ export class SessionController {
   private setState(state: SessionState): void {
     this.state = state
     for (const listener of this.listeners) listener()
+  }
+
+  private async pushPendingChanges(): Promise<void> {
+    if (this.state.phase !== 'open') return
+    const { syncEngine } = this.state.session
+    if (syncEngine.getStatus().pendingCount > 0) await syncEngine.syncNow()
   }
 
   private async fetchMembership({ userId }: AuthUser): Promise<Membership | null> {

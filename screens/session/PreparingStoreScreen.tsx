@@ -8,9 +8,13 @@ import type { SyncEngine, SyncStatus } from '../../lib/sync/types'
 import { NoticeScreen } from './NoticeScreen'
 import { SignOutButton } from './SignOutButton'
 
-function getMessageKey({ blocker, isOffline }: SyncStatus) {
+function getMessageKey({ blocker, isOffline, runFailure }: SyncStatus) {
   if (blocker === 'updateRequired') return 'errors.newerFormat'
   if (blocker === 'signInRequired') return 'errors.backend.unauthenticated'
+  if (blocker === 'accessDenied') return 'errors.backend.permissionDenied'
+  if (runFailure === 'storageFull') return 'errors.storageWrite'
+  if (runFailure === 'serverBusy') return 'errors.backend.overloaded'
+  if (runFailure === 'unexpected') return 'errors.unexpected'
   return isOffline ? 'auth.preparing.offline' : 'auth.preparing.message'
 }
 
