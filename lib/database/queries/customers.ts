@@ -100,6 +100,25 @@ export async function readInvoicesWithRefundDue(
   return views.filter(({ refundDue }) => refundDue > 0)
 }
 
+/** Both lists are oldest first. */
+export type CustomerAccount = CustomerView & {
+  openInvoices: InvoiceView[]
+  invoicesWithRefundDue: InvoiceView[]
+}
+
+export async function readCustomerAccount(
+  reader: Reader,
+  customerId: string,
+): Promise<CustomerAccount | null> {
+  const view = await readCustomer(reader, customerId)
+  if (!view) return null
+  return {
+    ...view,
+    openInvoices: await readOpenInvoices(reader, customerId),
+    invoicesWithRefundDue: await readInvoicesWithRefundDue(reader, customerId),
+  }
+}
+
 export async function readMonthOpeningBalances(
   reader: Reader,
   month: string,
