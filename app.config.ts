@@ -5,10 +5,21 @@ import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
 import englishStrings from './assets/locales/en.json'
 import { BLOCKED_PERMISSIONS } from './config/blockedPermissions'
+import { readBuildSettings } from './lib/firebase/readBuildSettings'
 import { colors } from './lib/theme/tokens'
 import { version } from './package.json'
 
 const APPLICATION_ID = 'app.tillbook'
+
+/** The Expo commands that bundle a native build. Gradle and Xcode run `export:embed`. */
+const NATIVE_BUILD_COMMANDS = ['run:android', 'run:ios', 'export:embed']
+
+const isNativeReleaseBuild =
+  process.env.NODE_ENV === 'production' &&
+  NATIVE_BUILD_COMMANDS.some((command) => process.argv.includes(command))
+
+// Throws if a variable is missing, so that the build fails instead of the installed app.
+if (isNativeReleaseBuild) readBuildSettings()
 
 /** Google's iOS SDK returns to the app by the reversed client ID. A development build needs none. */
 function getGoogleUrlScheme(): string {

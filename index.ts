@@ -1,12 +1,12 @@
 // The production entry point: builds the services of the phone and hands them to App.
 
-import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { createElement } from 'react'
 import App from './App'
 import { createDevice } from './lib/device/createDevice'
 import { createGoogleSignIn } from './lib/device/googleSignIn'
+import { openStorage } from './lib/device/openStorage'
 import { createBackend } from './lib/firebase/createBackend'
 import { createFirebaseClients } from './lib/firebase/createFirebaseClients'
 import { createSecurePersistence } from './lib/firebase/createSecurePersistence'
@@ -17,7 +17,7 @@ const { firebaseConfig, googleClientIds } = readBuildSettings()
 const device = createDevice(createGoogleSignIn(googleClientIds))
 const clients = createFirebaseClients(firebaseConfig, createSecurePersistence(device.secureStorage))
 const services: Services = {
-  openStorage: createAsyncStorage,
+  openStorage,
   backend: createBackend(clients),
   device,
 }

@@ -10,7 +10,14 @@ import { join, resolve } from 'node:path'
 import englishStrings from '../assets/locales/en.json'
 import vietnameseStrings from '../assets/locales/vi.json'
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'config', 'lib/theme/tokens.ts']
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'assets',
+  'config',
+  'lib/firebase/readBuildSettings.ts',
+  'lib/theme/tokens.ts',
+]
 
 const EXPECTED_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION maxSdkVersion=30',

@@ -15,7 +15,7 @@ export function readBuildSettings() {
   if (missingNames.length > 0) {
     throw new Error(
       `Missing environment variables: ${missingNames.join(', ')}. ` +
-        'Copy .env.example to .env, set them and rebuild the app.',
+        'Copy .env.example to .env, set them, run `npx expo prebuild --clean` and build again.',
     )
   }
   return {
