@@ -1,7 +1,12 @@
 // One store's documents in memory, with the access and version checks of firestore.rules.
 
-import { isNewerVersion, type Entity, type EntityRecord } from '../lib/domain/records'
-import type { RecordOf, WritableEntity } from '../lib/domain/records'
+import {
+  isNewerVersion,
+  type Entity,
+  type EntityRecord,
+  type RecordOf,
+  type WritableEntity,
+} from '../lib/domain/records'
 import type { Role } from '../lib/domain/store'
 import { BackendError } from '../lib/firebase/backendError'
 import type {

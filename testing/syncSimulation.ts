@@ -1,6 +1,6 @@
 // Runs a random schedule of user actions and faults on three devices, and checks that they converge.
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { createHash } from 'node:crypto'
 import { retrySyncOps } from '../lib/commands/syncIssues'
 import { DAY_MS, getBusinessDate } from '../lib/domain/businessDate'

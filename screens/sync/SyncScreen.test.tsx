@@ -10,6 +10,12 @@ function pressButton(name: string): Promise<void> {
   return screen.findByRole('button', { name }).then(fireEvent.press)
 }
 
+async function renderWithStatus(syncStatus: object) {
+  const mocks = await renderScreen(await openTestStore(), 'Sync', { syncStatus })
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull())
+  return mocks
+}
+
 async function renderInvalidInvoice(role: 'owner' | 'staff') {
   const server = new SyncServer()
   server.putDocument('invoice', buildInvoice({ taxTotal: 1 }))
@@ -40,24 +46,24 @@ describe('the chip', () => {
 })
 
 test("shows the last sync in the store's time zone", async () => {
-  await renderScreen(await openTestStore(), 'Sync', { syncStatus: { lastSyncedAt: TEST_NOW } })
+  await renderWithStatus({ lastSyncedAt: TEST_NOW })
   expect(await screen.findByText('Last synced 11 Jan 2027, 09:41')).toBeOnTheScreen()
 })
 
 test('Sync now starts a sync', async () => {
-  const { syncEngine } = await renderScreen(await openTestStore(), 'Sync')
+  const { syncEngine } = await renderWithStatus({})
   await pressButton('Sync now')
   expect(syncEngine.syncNow).toHaveBeenCalled()
 })
 
 test('explains that the app must be updated', async () => {
-  await renderScreen(await openTestStore(), 'Sync', { syncStatus: { blocker: 'updateRequired' } })
+  await renderWithStatus({ blocker: 'updateRequired' })
   expect(await screen.findByText(/Update this app to receive its changes/)).toBeOnTheScreen()
 })
 
 test('shows the progress of the first download', async () => {
   const syncStatus = { download: { receivedCount: 1200, totalCount: 4800 } }
-  await renderScreen(await openTestStore(), 'Sync', { syncStatus })
+  await renderWithStatus(syncStatus)
   const progressBar = await screen.findByRole('progressbar', { name: /1,200 of 4,800/ })
   expect(progressBar).toHaveAccessibilityValue({ now: 25 })
 })
