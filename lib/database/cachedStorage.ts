@@ -1,7 +1,7 @@
 // Reads and writes JSON values through a cache of bounded size.
 
 import { LRUCache } from 'lru-cache'
-import type { KeyValueStorage, StorageKey } from './storage'
+import { isOnlyKeyOfTable, type KeyValueStorage, type StorageKey } from './storage'
 
 const CACHE_SIZE_CHARACTERS = 12_000_000
 const CACHE_ENTRY_OVERHEAD = 100
@@ -61,7 +61,10 @@ export class CachedStorage {
     await this.storage.setMany(entries)
     for (const [name, stored] of changes) this.cache.set(name, stored)
 
-    const removedNames = Object.keys(entries).filter((name) => entries[name] === MISSING_JSON)
+    // A table's only key, such as the cart, is used again, so removing it is not worth a write.
+    const removedNames = Object.keys(entries).filter(
+      (name) => entries[name] === MISSING_JSON && !isOnlyKeyOfTable(name),
+    )
     for (const callNames of splitIntoCalls(removedNames)) {
       // These keys already read as missing, so a failure here only leaves a few bytes behind.
       await this.storage.removeMany(callNames).catch(() => undefined)

@@ -1,7 +1,8 @@
-import { TEST_TODAY } from '../../testing/factories'
+import { buildCart, TEST_TODAY } from '../../testing/factories'
 import { createMemoryStorage } from '../../testing/memoryStorage'
 import { addProduct, openTestStore, sellProduct } from '../../testing/testStore'
-import { voidInvoice } from '../commands/sales'
+import { storeCart } from '../commands/drafts'
+import { completeSale, voidInvoice } from '../commands/sales'
 import { Database, NewerStorageFormatError, StorageWriteError } from './database'
 import { readProduct } from './queries/products'
 import { readSalesLogPage } from './queries/salesLog'
@@ -84,6 +85,15 @@ test('a sale is one storage write', async () => {
   const setMany = jest.spyOn(storage, 'setMany')
   await sellProduct(context, product)
   expect(setMany).toHaveBeenCalledTimes(1)
+})
+
+test('a sale that clears the stored cart makes no second write', async () => {
+  const { storage, context } = await createStoreWithOneSale()
+  const cart = buildCart()
+  await storeCart(context, cart)
+  const removeMany = jest.spyOn(storage, 'removeMany')
+  await completeSale(context, { cart })
+  expect(removeMany).not.toHaveBeenCalled()
 })
 
 test('a failed read is an error and not an empty list', async () => {

@@ -31,6 +31,10 @@ export function defineKey<Value>(table: string, createDefault: () => Value): Sto
   return { table, name: table, createDefault }
 }
 
+export function isOnlyKeyOfTable(name: string): boolean {
+  return !name.includes('/')
+}
+
 /** Spreads ids evenly over `bucketCount` buckets. Stored data depends on this hash. */
 export function getBucketIndex(id: string, bucketCount: number): number {
   let hash = 0

@@ -75,6 +75,8 @@ export const storeTotalsKey = defineKey('storeTotals', () => ({
   receivables: 0,
 }))
 export const getDaySummaryKey = defineTable('daySummary', createEmptyDaySummary)
+/** Holds the month's sales only, and no payments, refunds or expenses. */
+export const getMonthSummaryKey = defineTable('monthSummary', createEmptyDaySummary)
 export const stockBuckets = defineBuckets<StockLevel>('stock', 128)
 export const balanceBuckets = defineBuckets<CustomerBalance>('balances', 32)
 
@@ -86,11 +88,16 @@ export function getMonthSalesBuckets(month: string): BucketedTable<ProductSales>
   return defineBuckets('productSales', 128, `${month}/`)
 }
 
+export function getYearSalesBuckets(year: number): BucketedTable<ProductSales> {
+  return defineBuckets('productSales', 256, `${year}/`)
+}
+
 // Derived indexes
 
 export type LogTag = `${InvoiceStatus}/${PaymentMethod}`
 /** `revenue` is 0 for a void invoice and for an opening balance. */
 export type LogRow = [invoiceId: string, createdAt: number, tag: LogTag, revenue: number]
+export type CustomerLogRow = [...row: LogRow, businessDate: string, kind: Invoice['kind']]
 /** `refId` is an invoice id for `sale` and `void`, and a stock movement id otherwise. */
 export type MovementRow = [
   refId: string,
@@ -107,7 +114,7 @@ export const salesMonthsKey = defineKey<string[]>('salesMonths', () => [])
 /** One timeline for each month, partitioned by business date. Holds no opening balances. */
 export const getSalesLog = defineTimelines('salesLog', (row: LogRow) => row[2])
 /** One timeline for each customer, partitioned by month. */
-export const getCustomerLog = defineTimelines('customerLog', (row: LogRow) => row[2])
+export const getCustomerLog = defineTimelines('customerLog', (row: CustomerLogRow) => row[2])
 export const getCustomerPayments = defineTimelines<PaymentRow>('customerPayments')
 /** One timeline for each product, partitioned by month. */
 export const getProductMovements = defineTimelines<MovementRow>('productMovements')

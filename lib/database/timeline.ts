@@ -1,21 +1,20 @@
 // A timeline is an append-only list, partitioned by date or month and stored in small chunks,
 // so that appending a row and reading the latest rows cost the same at any length.
 
-import { addToTotal } from '../domain/arithmetic'
-import { defineTable, listBucketIndexes, type StorageKey } from './storage'
+import { defineTable, type StorageKey } from './storage'
 import type { Reader, Transaction } from './transaction'
 
 const ROWS_PER_CHUNK = 32
 
-type PartitionHeader<Tag extends string> = {
-  rowCount: number
-  tagCounts?: Partial<Record<Tag, number>>
-}
+/** Every row with the tag lies between the two chunks. The range never shrinks. */
+type TagExtent = [rowCount: number, firstChunkIndex: number, lastChunkIndex: number]
+type TagExtents<Tag extends string> = Partial<Record<Tag, TagExtent>>
+type PartitionHeader<Tag extends string> = { rowCount: number; tags?: TagExtents<Tag> }
 
 export type Timeline<Row, Tag extends string = never> = {
   headerKey: StorageKey<Record<string, PartitionHeader<Tag>>>
   getChunkKey(partition: string, chunkIndex: number): StorageKey<Row[]>
-  /** Rows are counted by tag, so that a filtered read skips the partitions that have no match. */
+  /** Rows are tracked by tag, so that a filtered read skips partitions and chunks without a match. */
   getTag?: (row: Row) => Tag
 }
 
@@ -33,6 +32,32 @@ export function defineTimelines<Row, Tag extends string = never>(
   })
 }
 
+function getChunkIndex(rowIndex: number): number {
+  return Math.floor(rowIndex / ROWS_PER_CHUNK)
+}
+
+function addTag<Tag extends string>(tags: TagExtents<Tag>, tag: Tag, chunkIndex: number): void {
+  const [rowCount, first, last] = tags[tag] ?? [0, chunkIndex, chunkIndex]
+  tags[tag] = [rowCount + 1, Math.min(first, chunkIndex), Math.max(last, chunkIndex)]
+}
+
+function removeTag<Tag extends string>(tags: TagExtents<Tag>, tag: Tag): void {
+  const extent = tags[tag]
+  if (extent && extent[0] > 1) extent[0] -= 1
+  else delete tags[tag]
+}
+
+/** Returns the key of the chunk that the next row of `partition` joins, unless it starts a new one. */
+export async function findOpenChunkKey<Row, Tag extends string>(
+  reader: Reader,
+  timeline: Timeline<Row, Tag>,
+  partition: string,
+): Promise<StorageKey<Row[]> | null> {
+  const rowCount = (await reader.get(timeline.headerKey))[partition]?.rowCount ?? 0
+  if (rowCount % ROWS_PER_CHUNK === 0) return null
+  return timeline.getChunkKey(partition, getChunkIndex(rowCount))
+}
+
 /** Appends `row` to `partition`, or replaces the row at `index`. Returns the row's index. */
 export async function putRow<Row, Tag extends string>(
   transaction: Transaction,
@@ -43,17 +68,17 @@ export async function putRow<Row, Tag extends string>(
   const headers = await transaction.edit(timeline.headerKey)
   const header = (headers[partition] ??= { rowCount: 0 })
   const rowIndex = index ?? header.rowCount
-  const chunkKey = timeline.getChunkKey(partition, Math.floor(rowIndex / ROWS_PER_CHUNK))
+  const chunkKey = timeline.getChunkKey(partition, getChunkIndex(rowIndex))
   const indexInChunk = rowIndex % ROWS_PER_CHUNK
   const isNewChunk = index === undefined && indexInChunk === 0
   if (isNewChunk) transaction.set(chunkKey, [])
   const chunk = await transaction.edit(chunkKey)
 
   if (timeline.getTag) {
-    const tagCounts = (header.tagCounts ??= {})
+    const tags = (header.tags ??= {})
     const replacedRow = chunk[indexInChunk]
-    if (replacedRow) addToTotal<Tag>(tagCounts, timeline.getTag(replacedRow), -1)
-    addToTotal<Tag>(tagCounts, timeline.getTag(row), 1)
+    if (replacedRow) removeTag<Tag>(tags, timeline.getTag(replacedRow))
+    addTag<Tag>(tags, timeline.getTag(row), getChunkIndex(rowIndex))
   }
   chunk[indexInChunk] = row
   if (index === undefined) header.rowCount += 1
@@ -67,14 +92,27 @@ export async function listPartitions<Row, Tag extends string>(
   isTagIncluded?: (tag: Tag) => boolean,
 ): Promise<string[]> {
   const headers = await reader.get(timeline.headerKey)
-  return Object.entries(headers)
+  return Object.keys(headers)
     .filter(
-      ([, { tagCounts = {} }]) =>
-        !isTagIncluded || (Object.keys(tagCounts) as Tag[]).some(isTagIncluded),
+      (partition) =>
+        !isTagIncluded ||
+        (Object.keys(headers[partition]?.tags ?? {}) as Tag[]).some(isTagIncluded),
     )
-    .map(([partition]) => partition)
     .sort()
     .reverse()
+}
+
+async function readChunks<Row, Tag extends string>(
+  reader: Reader,
+  timeline: Timeline<Row, Tag>,
+  partition: string,
+  [firstIndex, lastIndex]: [number, number],
+): Promise<Row[]> {
+  const keys = []
+  for (let index = firstIndex; index <= lastIndex; index += 1) {
+    keys.push(timeline.getChunkKey(partition, index))
+  }
+  return ([] as Row[]).concat(...(await reader.getMany(keys)))
 }
 
 /** Returns a new array with the rows of `partition` in the order of their arrival. */
@@ -84,9 +122,23 @@ export async function readPartition<Row, Tag extends string>(
   partition: string,
 ): Promise<Row[]> {
   const rowCount = (await reader.get(timeline.headerKey))[partition]?.rowCount ?? 0
-  const chunkIndexes = listBucketIndexes(Math.ceil(rowCount / ROWS_PER_CHUNK))
-  const chunks = await reader.getMany(
-    chunkIndexes.map((index) => timeline.getChunkKey(partition, index)),
+  return readChunks(reader, timeline, partition, [0, getChunkIndex(rowCount - 1)])
+}
+
+/** Returns a new array with the rows of `partition` whose tag passes `isTagIncluded`. */
+export async function readTaggedRows<Row, Tag extends string>(
+  reader: Reader,
+  timeline: Timeline<Row, Tag>,
+  partition: string,
+  isTagIncluded: (tag: Tag) => boolean,
+): Promise<Row[]> {
+  const tags = (await reader.get(timeline.headerKey))[partition]?.tags ?? {}
+  const extents = new Map(
+    (Object.entries(tags) as [Tag, TagExtent][]).filter(([tag]) => isTagIncluded(tag)),
   )
-  return chunks.flat()
+  const rows = await readChunks(reader, timeline, partition, [
+    Math.min(...Array.from(extents.values(), ([, first]) => first)),
+    Math.max(...Array.from(extents.values(), ([, , last]) => last)),
+  ])
+  return rows.filter((row) => timeline.getTag && extents.has(timeline.getTag(row)))
 }

@@ -46,9 +46,10 @@ export class Transaction implements Reader {
 
   /** Returns a private copy of the value. Whatever the caller changes in it is committed. */
   async edit<Value extends object>(key: StorageKey<Value>): Promise<Value> {
-    if (!this.isLoaded(key.name)) await this.preload([key])
-    if (!this.staged.has(key.name))
+    if (!this.staged.has(key.name)) {
+      if (!this.loaded.has(key.name)) await this.preload([key])
       this.set(key, parseStoredValue(key, this.getStored(key.name).json))
+    }
     return this.getLoaded(key)
   }
 

@@ -2,22 +2,18 @@
 // Applying a record twice changes nothing, and the result does not depend on the order.
 
 import { isNewerVersion, type EntityRecord } from '../../domain/records'
-import type { StorageKey } from '../storage'
 import {
   customerBuckets,
   getDraftKey,
   getExpenseKey,
-  getInvoiceKey,
-  getProductMovements,
-  getStockMovementKey,
   membersKey,
   productBuckets,
-  stockBuckets,
   storeKey,
 } from '../tables'
 import type { Reader, Transaction } from '../transaction'
 import { putCustomer, putDraft, putExpense, putProduct } from './editableRecords'
 import { putInvoice, putInvoiceVoid, putPayment, putRefund } from './invoiceRecords'
+import { preloadRecordKeys } from './preload'
 import { putStockMovement, StockChanges } from './stock'
 
 type EditableVersion = { updatedAt: number; deviceId: string; ownerId: string }
@@ -40,38 +36,6 @@ export async function readStoredVersion(
       return reader.get(getDraftKey(id))
     default:
       return null
-  }
-}
-
-function listStockKeys(productId: string): StorageKey<unknown>[] {
-  return [
-    productBuckets.getKey(productId),
-    stockBuckets.getKey(productId),
-    getProductMovements(productId).headerKey,
-  ]
-}
-
-/** The keys that applying `entityRecord` is certain to read. */
-function listRequiredKeys({ entity, record }: EntityRecord): StorageKey<unknown>[] {
-  switch (entity) {
-    case 'invoice':
-      return [
-        getInvoiceKey(record.id),
-        ...record.lines.flatMap(({ productId }) => (productId ? listStockKeys(productId) : [])),
-      ]
-    case 'invoiceVoid':
-      return [getInvoiceKey(record.id)]
-    case 'payment':
-    case 'refund':
-      return [getInvoiceKey(record.invoiceId)]
-    case 'stockMovement':
-      return [getStockMovementKey(record.id), ...listStockKeys(record.productId)]
-    case 'product':
-      return [productBuckets.getKey(record.id), stockBuckets.getKey(record.id)]
-    case 'expense':
-      return [getExpenseKey(record.id)]
-    default:
-      return []
   }
 }
 
@@ -124,7 +88,7 @@ export async function applyRecords(
   entityRecords: readonly EntityRecord[],
   { overwriteNewer = false } = {},
 ): Promise<void> {
-  await transaction.preload(entityRecords.flatMap(listRequiredKeys))
+  await preloadRecordKeys(transaction, entityRecords)
   const stockChanges = new StockChanges(transaction)
   for (const entityRecord of entityRecords) {
     if (!overwriteNewer && (await isSuperseded(transaction, entityRecord))) continue

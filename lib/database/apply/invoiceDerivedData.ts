@@ -1,6 +1,6 @@
 // Updates the totals and indexes that depend on an invoice when its entry changes.
 
-import { getMonth } from '../../domain/businessDate'
+import { getMonth, getYear } from '../../domain/businessDate'
 import { addSaleToSummary, type Sign } from '../../domain/daySummary'
 import type { Invoice } from '../../domain/invoice'
 import { splitInvoiceNumber } from '../../domain/invoiceNumber'
@@ -14,10 +14,13 @@ import {
   getDaySummaryKey,
   getInvoiceNumberKey,
   getMonthSalesBuckets,
+  getMonthSummaryKey,
   getSalesLog,
+  getYearSalesBuckets,
   openingBalanceIds,
   salesMonthsKey,
   storeTotalsKey,
+  type CustomerLogRow,
   type InvoiceEntry,
   type LogRow,
 } from '../tables'
@@ -54,12 +57,23 @@ async function indexInvoice(transaction: Transaction, invoice: Invoice): Promise
   if (!months.includes(month)) transaction.set(salesMonthsKey, [...months, month].sort())
 }
 
-async function countRevenue(transaction: Transaction, invoice: Invoice, sign: Sign): Promise<void> {
-  addSaleToSummary(await transaction.edit(getDaySummaryKey(invoice.businessDate)), invoice, sign)
-  const periodBuckets = [
-    getDaySalesBuckets(invoice.businessDate),
-    getMonthSalesBuckets(getMonth(invoice.businessDate)),
+export function listSummaryKeys(businessDate: string) {
+  return [getDaySummaryKey(businessDate), getMonthSummaryKey(getMonth(businessDate))]
+}
+
+export function listSalesBuckets(businessDate: string) {
+  return [
+    getDaySalesBuckets(businessDate),
+    getMonthSalesBuckets(getMonth(businessDate)),
+    getYearSalesBuckets(getYear(businessDate)),
   ]
+}
+
+async function countRevenue(transaction: Transaction, invoice: Invoice, sign: Sign): Promise<void> {
+  for (const key of listSummaryKeys(invoice.businessDate)) {
+    addSaleToSummary(await transaction.edit(key), invoice, sign)
+  }
+  const periodBuckets = listSalesBuckets(invoice.businessDate)
   for (const { productId, qtyThousandths, lineTotal, discountShare } of invoice.lines) {
     if (productId === null) continue
     for (const buckets of periodBuckets) {
@@ -140,12 +154,9 @@ async function putLogRows(
   }
   if (customerId !== null) {
     const position = { partition: month, index: indexes.customerLogIndex }
-    rowIndexes.customerLogIndex = await putRow(
-      transaction,
-      getCustomerLog(customerId),
-      position,
-      row,
-    )
+    const customerRow: CustomerLogRow = [...row, businessDate, kind]
+    const log = getCustomerLog(customerId)
+    rowIndexes.customerLogIndex = await putRow(transaction, log, position, customerRow)
   }
   return rowIndexes
 }

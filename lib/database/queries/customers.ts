@@ -9,10 +9,10 @@ import {
   getCustomerLog,
   openingBalanceIds,
   type CustomerBalance,
-  type LogRow,
+  type CustomerLogRow,
   type LogTag,
 } from '../tables'
-import { listPartitions, readPartition } from '../timeline'
+import { listPartitions, readPartition, readTaggedRows } from '../timeline'
 import type { Reader } from '../transaction'
 import { readInvoices } from './invoices'
 import { compareNewestFirst } from './paging'
@@ -70,11 +70,10 @@ async function readTaggedInvoices(
   tags: LogTag[],
 ): Promise<InvoiceView[]> {
   const log = getCustomerLog(customerId)
-  const rows: LogRow[] = []
-  for (const month of await listPartitions(reader, log, (tag) => tags.includes(tag))) {
-    rows.push(
-      ...(await readPartition(reader, log, month)).filter(([, , tag]) => tags.includes(tag)),
-    )
+  const isTagIncluded = (tag: LogTag) => tags.includes(tag)
+  const rows: CustomerLogRow[] = []
+  for (const month of await listPartitions(reader, log, isTagIncluded)) {
+    rows.push(...(await readTaggedRows(reader, log, month, isTagIncluded)))
   }
   return readInvoices(
     reader,

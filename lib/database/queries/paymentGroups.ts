@@ -2,7 +2,7 @@
 
 import type { Reader } from '../transaction'
 import type { Page, PageCursor } from './paging'
-import { readCustomerPaymentPage, readPaymentGroup, type PaymentView } from './payments'
+import { readCustomerPaymentPage, readPaymentGroups, type PaymentView } from './payments'
 
 /** The parts of one sum of money, one for each invoice that it settled. */
 export type PaymentGroup = [PaymentView, ...PaymentView[]]
@@ -16,8 +16,8 @@ export async function readCustomerPaymentGroupPage(
   const { items, nextCursor } = await readCustomerPaymentPage(reader, customerId, cursor)
   const paymentIds = new Set(items.map(({ payment }) => payment.id))
   const groups: PaymentGroup[] = []
-  for (const groupId of new Set(items.map(({ payment }) => payment.groupId))) {
-    const [firstPart, ...otherParts] = await readPaymentGroup(reader, groupId)
+  const groupIds = [...new Set(items.map(({ payment }) => payment.groupId))]
+  for (const [firstPart, ...otherParts] of await readPaymentGroups(reader, groupIds)) {
     if (firstPart && paymentIds.has(firstPart.payment.id)) groups.push([firstPart, ...otherParts])
   }
   return { items: groups, nextCursor }

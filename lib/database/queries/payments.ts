@@ -58,9 +58,23 @@ export async function readMonthPayments(reader: Reader, month: string): Promise<
   return readPaymentViews(reader, rows.sort(compareNewestFirst).reverse())
 }
 
-/** Returns the parts of one sum of money, one for each invoice that it settled. */
+/** Returns the parts of each sum of money, one for each invoice that it settled. */
+export async function readPaymentGroups(
+  reader: Reader,
+  groupIds: string[],
+): Promise<PaymentView[][]> {
+  const invoiceIdLists = await reader.getMany(groupIds.map(getPaymentGroupKey))
+  const entries = await reader.getMany(invoiceIdLists.flat().map(getInvoiceKey))
+  let endIndex = 0
+  return invoiceIdLists.map(({ length }, index) => {
+    endIndex += length
+    return entries
+      .slice(endIndex - length, endIndex)
+      .flatMap(toPaymentViews)
+      .filter(({ payment }) => payment.groupId === groupIds[index])
+  })
+}
+
 export async function readPaymentGroup(reader: Reader, groupId: string): Promise<PaymentView[]> {
-  const invoiceIds = await reader.get(getPaymentGroupKey(groupId))
-  const entries = await reader.getMany(invoiceIds.map(getInvoiceKey))
-  return entries.flatMap(toPaymentViews).filter(({ payment }) => payment.groupId === groupId)
+  return (await readPaymentGroups(reader, [groupId])).flat()
 }

@@ -79,14 +79,23 @@ export async function readProduct(reader: Reader, productId: string): Promise<Pr
   return product ? { ...stock, product } : null
 }
 
+/** Filled by the first scan, so that opening the catalog does not pay for it. */
+const codesByProduct = new WeakMap<Product, string[]>()
+
+function getNormalizedCodes(product: Product): string[] {
+  let codes = codesByProduct.get(product)
+  if (!codes) {
+    codes = [normalizeBarcode(product.barcode), normalizeBarcode(product.sku)]
+    codesByProduct.set(product, codes)
+  }
+  return codes
+}
+
 /** Returns the products whose barcode or SKU is exactly `code`. */
 export function findProductsByCode(items: readonly CatalogItem[], code: string): Product[] {
   const normalizedCode = normalizeBarcode(code)
   if (normalizedCode === '') return []
   return items
+    .filter(({ product }) => getNormalizedCodes(product).includes(normalizedCode))
     .map(({ product }) => product)
-    .filter(
-      ({ barcode, sku }) =>
-        normalizeBarcode(barcode) === normalizedCode || normalizeBarcode(sku) === normalizedCode,
-    )
 }

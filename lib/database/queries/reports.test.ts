@@ -117,13 +117,13 @@ describe('readReport', () => {
     expect(series.map(({ amount }) => amount)).toEqual([3000, 0])
   })
 
-  test('reads day summaries and no invoices', async () => {
+  test('reads summaries and no invoices', async () => {
     const context = await openHouseholdStore()
     await addSale(context, TEST_TODAY, 1000)
     const tables = await listTablesRead(context, (reader) =>
       readReport(reader, getPeriod('year', TEST_TODAY)),
     )
-    expect(tables).toEqual(['store', 'daySummary'])
+    expect(tables).toEqual(['store', 'daySummary', 'monthSummary'])
   })
 })
 

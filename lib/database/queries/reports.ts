@@ -1,11 +1,10 @@
-// Reads reports. They use day summaries and never invoices, so their cost grows with days only.
+// Reads reports. They use summaries and never invoices, so their cost grows with days only.
 
 import { getYear, type DateRange } from '../../domain/businessDate'
 import { buildHouseholdStatement, type HouseholdStatement } from '../../domain/householdStatement'
 import {
   buildHouseholdOutlook,
   buildHouseholdYear,
-  getYearPeriod,
   getYearRevenue,
   listOpenTaxYears,
   usesHouseholdTax,
@@ -20,7 +19,12 @@ import type { Store } from '../../domain/store'
 import type { Reader } from '../transaction'
 import { readProduct } from './products'
 import { readStore } from './store'
-import { readDaySummaries, readProductSales, type ProductSalesTotal } from './summaries'
+import {
+  readDaySummaries,
+  readMonthSummaries,
+  readProductSales,
+  type ProductSalesTotal,
+} from './summaries'
 
 /** `product` is null while its record has not reached this device. */
 export type BestSeller = ProductSalesTotal & { product: Product | null }
@@ -32,7 +36,7 @@ async function readHouseholdYear(
   store: Store,
   year: number,
 ): Promise<HouseholdYear> {
-  return buildHouseholdYear(store, year, await readDaySummaries(reader, getYearPeriod(year)))
+  return buildHouseholdYear(store, year, await readMonthSummaries(reader, year))
 }
 
 async function readHouseholdStatement(
@@ -54,7 +58,7 @@ export async function readReport(reader: Reader, period: Period): Promise<Report
   return buildReport(store, period, days, await readHouseholdStatement(reader, store, period))
 }
 
-/** Reads no day summary for a store that does not use household tax. */
+/** Reads no summary for a store that does not use household tax. */
 export async function readHouseholdOutlook(
   reader: Reader,
   today: string,

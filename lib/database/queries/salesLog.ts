@@ -4,8 +4,15 @@ import { sumBy } from '../../domain/arithmetic'
 import { getMonth, type DateRange } from '../../domain/businessDate'
 import type { PaymentMethod } from '../../domain/fields'
 import type { InvoiceStatus, InvoiceView } from '../../domain/receivables'
-import { getCustomerLog, getSalesLog, salesMonthsKey, type LogRow, type LogTag } from '../tables'
-import { listPartitions, readPartition } from '../timeline'
+import {
+  getCustomerLog,
+  getSalesLog,
+  salesMonthsKey,
+  type CustomerLogRow,
+  type LogRow,
+  type LogTag,
+} from '../tables'
+import { listPartitions, readPartition, readTaggedRows } from '../timeline'
 import type { Reader } from '../transaction'
 import { readInvoices } from './invoices'
 import {
@@ -48,10 +55,7 @@ async function createStoreSource(
       const dates = await listPartitions(reader, getSalesLog(month), isTagIncluded)
       return dates.filter((date) => date >= range.from && date <= range.to)
     }),
-    readRows: async (date) => {
-      const rows = await readPartition(reader, getSalesLog(getMonth(date)), date)
-      return rows.filter(([, , tag]) => isTagIncluded(tag))
-    },
+    readRows: (date) => readTaggedRows(reader, getSalesLog(getMonth(date)), date, isTagIncluded),
   }
 }
 
@@ -59,7 +63,7 @@ function createCustomerSource(
   reader: Reader,
   filter: SalesLogFilter,
   customerId: string,
-): RowSource<LogRow> {
+): RowSource<CustomerLogRow> {
   const range = filter.dateRange ?? ALL_DATES
   const isTagIncluded = createTagFilter(filter)
   const log = getCustomerLog(customerId)
@@ -67,26 +71,20 @@ function createCustomerSource(
     partitionLists: [
       async () => filterMonths(await listPartitions(reader, log, isTagIncluded), range),
     ],
-    readRows: async (month) => {
-      const rows = (await readPartition(reader, log, month)).filter(([, , tag]) =>
-        isTagIncluded(tag),
-      )
-      if (month !== getMonth(range.from) && month !== getMonth(range.to)) return rows
-      // A row has no business date, so the first and last month are filtered by their invoices.
-      const views = await readInvoices(
-        reader,
-        rows.map(([id]) => id),
-      )
-      const idsInRange = new Set(
-        views
-          .filter(
-            ({ invoice }) => invoice.businessDate >= range.from && invoice.businessDate <= range.to,
-          )
-          .map(({ invoice }) => invoice.id),
-      )
-      return rows.filter(([id]) => idsInRange.has(id))
-    },
+    readRows: async (month) =>
+      (await readTaggedRows(reader, log, month, isTagIncluded)).filter(
+        ([, , , , date]) => date >= range.from && date <= range.to,
+      ),
   }
+}
+
+export async function createLogSource(
+  reader: Reader,
+  filter: SalesLogFilter,
+): Promise<RowSource<LogRow | CustomerLogRow>> {
+  return filter.customerId
+    ? createCustomerSource(reader, filter, filter.customerId)
+    : createStoreSource(reader, filter)
 }
 
 export async function readSalesLogPage(
@@ -94,10 +92,7 @@ export async function readSalesLogPage(
   filter: SalesLogFilter,
   cursor: PageCursor | null,
 ): Promise<Page<InvoiceView>> {
-  const source = filter.customerId
-    ? createCustomerSource(reader, filter, filter.customerId)
-    : await createStoreSource(reader, filter)
-  const { items, nextCursor } = await readRowPage(source, cursor)
+  const { items, nextCursor } = await readRowPage(await createLogSource(reader, filter), cursor)
   return {
     items: await readInvoices(
       reader,

@@ -1,23 +1,22 @@
-// Reads the totals of one day of the Sales Log, across page boundaries.
+// Reads the totals of one day of the Sales Log from its rows, without loading the invoices.
 
-import type { InvoiceView } from '../../domain/receivables'
-import { calculateDayTotals, type DayTotals } from '../../domain/salesLogDays'
+import { sumBy } from '../../domain/arithmetic'
+import { getMonth } from '../../domain/businessDate'
+import type { DayTotals } from '../../domain/salesLogDays'
 import type { Reader } from '../transaction'
-import type { PageCursor } from './paging'
-import { readSalesLogPage, type SalesLogFilter } from './salesLog'
+import { createLogSource, type SalesLogFilter } from './salesLog'
 
 export async function readDayTotals(
   reader: Reader,
   filter: SalesLogFilter,
   date: string,
 ): Promise<DayTotals> {
-  const dayFilter = { ...filter, dateRange: { from: date, to: date } }
-  const views: InvoiceView[] = []
-  let cursor: PageCursor | null = null
-  do {
-    const page = await readSalesLogPage(reader, dayFilter, cursor)
-    views.push(...page.items)
-    cursor = page.nextCursor
-  } while (cursor)
-  return calculateDayTotals(views)
+  const source = await createLogSource(reader, { ...filter, dateRange: { from: date, to: date } })
+  const rows = await source.readRows(filter.customerId ? getMonth(date) : date)
+  const validRows = rows.filter(([, , tag]) => !tag.startsWith('void/'))
+  return {
+    saleCount: validRows.filter(([, , , , , kind]) => kind !== 'openingBalance').length,
+    voidCount: rows.length - validRows.length,
+    revenue: sumBy(validRows, ([, , , revenue]) => revenue),
+  }
 }

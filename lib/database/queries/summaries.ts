@@ -1,9 +1,16 @@
 // Reads per-day summaries and per-product sales totals.
 
-import { getMonth, listDates, type DateRange } from '../../domain/businessDate'
+import { getMonth, getYear, listDates, type DateRange } from '../../domain/businessDate'
 import type { DaySummary } from '../../domain/daySummary'
-import { listPeriods } from '../../domain/period'
-import { getDaySalesBuckets, getDaySummaryKey, getMonthSalesBuckets } from '../tables'
+import { getPeriod, listPeriods } from '../../domain/period'
+import {
+  getDaySalesBuckets,
+  getDaySummaryKey,
+  getMonthSalesBuckets,
+  getMonthSummaryKey,
+  getYearSalesBuckets,
+  type ProductSales,
+} from '../tables'
 import type { Reader } from '../transaction'
 
 export type DatedSummary = DaySummary & { date: string }
@@ -20,8 +27,21 @@ export function readDaySummary(reader: Reader, date: string): Promise<DaySummary
   return reader.get(getDaySummaryKey(date))
 }
 
-/** Uses a month's totals where `range` covers all of it, and the days' totals elsewhere. */
+/** Returns the sales of each month of `year`, dated on the first day of the month. */
+export async function readMonthSummaries(reader: Reader, year: number): Promise<DatedSummary[]> {
+  const months = Array.from(
+    { length: 12 },
+    (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`,
+  )
+  const summaries = await reader.getMany(months.map(getMonthSummaryKey))
+  return summaries.map((summary, index) => ({ ...summary, date: `${months[index]}-01` }))
+}
+
+/** Uses the totals of a whole year or month where `range` is one, and the days' totals elsewhere. */
 function listSalesKeys(range: DateRange) {
+  const year = getPeriod('year', range.from)
+  if (range.from === year.from && range.to === year.to)
+    return getYearSalesBuckets(getYear(year.from)).listKeys()
   return listPeriods('month', range).flatMap((month) => {
     if (range.from <= month.from && month.to <= range.to)
       return getMonthSalesBuckets(getMonth(month.from)).listKeys()
@@ -37,11 +57,12 @@ export async function readProductSales(
 ): Promise<ProductSalesTotal[]> {
   const totals = new Map<string, ProductSalesTotal>()
   for (const bucket of await reader.getMany(listSalesKeys(range))) {
-    for (const [productId, [qtyThousandths, revenue]] of Object.entries(bucket)) {
-      const total = totals.get(productId) ?? { productId, qtyThousandths: 0, revenue: 0 }
-      total.qtyThousandths += qtyThousandths
-      total.revenue += revenue
-      totals.set(productId, total)
+    for (const productId in bucket) {
+      const sales = bucket[productId] as ProductSales
+      let total = totals.get(productId)
+      if (!total) totals.set(productId, (total = { productId, qtyThousandths: 0, revenue: 0 }))
+      total.qtyThousandths += sales[0]
+      total.revenue += sales[1]
     }
   }
   return [...totals.values()].filter(({ qtyThousandths }) => qtyThousandths > 0)
