@@ -1,11 +1,13 @@
 // Runs an open store: keeps it syncing, and shows its stack once its catalog is on this device.
 
 import { useQuery } from '@tanstack/react-query'
-import { useEffect, useSyncExternalStore } from 'react'
+import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import { readStore } from '../lib/database/queries/store'
 import { StoreSessionProvider } from '../lib/hooks/storeSession'
 import { useSyncTriggers } from '../lib/hooks/useSyncTriggers'
+import { APP_STORAGE_NAME, ServicesProvider, useServices, type Services } from '../lib/services'
 import type { StoreSession } from '../lib/session/sessionState'
+import { createUserFiles } from '../lib/session/userFiles'
 import { LowStockAlerts } from '../screens/products/LowStockAlerts'
 import FailureScreen from '../screens/session/FailureScreen'
 import PreparingStoreScreen from '../screens/session/PreparingStoreScreen'
@@ -25,9 +27,20 @@ function useMembershipCheck({ session: { syncEngine }, refreshMembership }: Open
   }, [wasDenied, refreshMembership])
 }
 
+/** The services as `userId` sees them: without the files that other users exported. */
+function useUserServices(userId: string): Services {
+  const services = useServices()
+  return useMemo(() => {
+    const { device, openStorage } = services
+    const files = createUserFiles(device.files, openStorage(APP_STORAGE_NAME), userId)
+    return { ...services, device: { ...device, files } }
+  }, [services, userId])
+}
+
 export function OpenStore(props: OpenStoreProps) {
   const { session } = props
   const { syncEngine, database, userId, storeId } = session
+  const userServices = useUserServices(userId)
   useSyncTriggers(syncEngine)
   useMembershipCheck(props)
   const isCatalogReady = useSyncExternalStore(
@@ -45,9 +58,11 @@ export function OpenStore(props: OpenStoreProps) {
   if (error) return <FailureScreen error={error} />
   if (!store) return null
   return (
-    <StoreSessionProvider session={session} initialStore={store}>
-      <LowStockAlerts />
-      <StoreStack />
-    </StoreSessionProvider>
+    <ServicesProvider value={userServices}>
+      <StoreSessionProvider session={session} initialStore={store}>
+        <LowStockAlerts />
+        <StoreStack />
+      </StoreSessionProvider>
+    </ServicesProvider>
   )
 }

@@ -8,7 +8,7 @@ export type AccountActions = {
   signIn(): Promise<void>
   /** Keeps the store's database, with its unsynced changes, for the next sign-in. */
   signOut(): Promise<void>
-  leaveStore(memberId: string): Promise<void>
+  leaveStore(): Promise<void>
   deleteStore(typedStoreName: string): Promise<void>
   deleteAccount(): Promise<void>
 }

@@ -1,5 +1,6 @@
 // What this device remembers about its users, so that the app starts without the network.
 
+import { StorageWriteError } from '../database/database'
 import type { KeyValueStorage } from '../database/storage'
 import type { AuthUser, Membership } from '../firebase/types'
 
@@ -32,6 +33,8 @@ export class SessionCache {
   }
 
   private writeJson(key: string, value: unknown): Promise<void> {
-    return this.storage.setMany({ [key]: JSON.stringify(value) })
+    return this.storage.setMany({ [key]: JSON.stringify(value) }).catch((cause: unknown) => {
+      throw new StorageWriteError(cause)
+    })
   }
 }

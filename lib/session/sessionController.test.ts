@@ -3,6 +3,7 @@ import { createMockServices } from '../../testing/mockServices'
 import { SyncLink } from '../../testing/syncLink'
 import { STORE_ID, SyncServer } from '../../testing/syncServer'
 import { completeSale } from '../commands/sales'
+import { StorageWriteError } from '../database/database'
 import { SessionController } from './sessionController'
 
 const USER = { userId: OWNER_ID, email: 'mai@example.com' }
@@ -13,7 +14,7 @@ function createServices(membership) {
   const link = new SyncLink(new SyncServer(), OWNER_ID)
   const { auth, openRemoteStore } = link.createBackend()
   Object.assign(services.backend, { openRemoteStore })
-  Object.assign(services.backend.auth, auth)
+  Object.assign(services.backend.auth, { getCurrentUser: auth.getCurrentUser })
   services.backend.auth.signInWithGoogle.mockResolvedValue(USER)
   services.backend.account.readMembership.mockResolvedValue(membership)
   return { services, link, account: services.backend.account }
@@ -94,4 +95,85 @@ test('storage that cannot be read fails the start', async () => {
   const { services } = createServices(MEMBERSHIP)
   jest.spyOn(services.openStorage('app'), 'getMany').mockRejectedValue(new Error('disk failure'))
   expect((await startApp(services)).getState().phase).toBe('startFailed')
+})
+
+/** Makes the next call of `mock` wait. `respond` resolves it, once the call has been made. */
+function deferNextCall(mock) {
+  const resolver = new Promise((onCalled) =>
+    mock.mockImplementationOnce(() => new Promise(onCalled)),
+  )
+  return { called: resolver, respond: async (result) => (await resolver)(result) }
+}
+
+async function signOutDuringSignIn() {
+  const { controller, services } = await signInAndSellOffline()
+  const response = deferNextCall(services.backend.auth.signInWithGoogle)
+  const signingIn = controller.signIn()
+  await response.called
+  await controller.signOut()
+  services.backend.auth.signOut.mockClear()
+  await response.respond(USER)
+  await signingIn
+  return { controller, auth: services.backend.auth }
+}
+
+describe('a sign-in that ends after a sign-out', () => {
+  test('does not open the store again', async () => {
+    const { controller } = await signOutDuringSignIn()
+    expect(controller.getState().phase).toBe('signedOut')
+  })
+
+  test('is signed out of Firebase', async () => {
+    const { auth } = await signOutDuringSignIn()
+    expect(auth.signOut).toHaveBeenCalled()
+  })
+})
+
+test('a store created after a sign-out is not opened', async () => {
+  const { services, account } = createServices(null)
+  const controller = await startApp(services)
+  await controller.signIn()
+  const response = deferNextCall(account.createStore)
+  const creation = controller.createStore({})
+  await controller.signOut()
+  await response.respond(MEMBERSHIP)
+  await creation
+  expect(controller.getState().phase).toBe('signedOut')
+})
+
+test('deleting the store ends in Store Setup while a denied sync checks the membership', async () => {
+  const { controller, account } = await signInAndSellOffline()
+  account.readMembership.mockResolvedValue({ ...MEMBERSHIP, status: 'storeDeleted' })
+  const phases = []
+  controller.subscribe(() => phases.push(controller.getState().phase))
+  await Promise.all([controller.deleteStore('name'), controller.refreshMembership()])
+  expect(phases).toEqual(['noStore'])
+})
+
+test('a slow store deletion leaves a store that was created meanwhile open', async () => {
+  const { controller, account } = await signInAndSellOffline()
+  const response = deferNextCall(account.deleteStore)
+  const deletion = controller.deleteStore('name')
+  account.readMembership.mockResolvedValue({ ...MEMBERSHIP, status: 'storeDeleted' })
+  await controller.refreshMembership()
+  await controller.dismissEndedAccess()
+  account.createStore.mockResolvedValue({ ...MEMBERSHIP, storeId: 'newStore' })
+  await controller.createStore({})
+  await response.respond()
+  await deletion
+  expect(controller.getState()).toMatchObject({ phase: 'open', session: { storeId: 'newStore' } })
+})
+
+test('a sign-out that cannot be stored rejects with a storage error', async () => {
+  const { controller, services } = await signInAndSellOffline()
+  jest.spyOn(services.openStorage('app'), 'setMany').mockRejectedValue(new Error('disk full'))
+  await expect(controller.signOut()).rejects.toBeInstanceOf(StorageWriteError)
+})
+
+test('a sign-in whose database cannot be opened is not cached', async () => {
+  const { services } = createServices(MEMBERSHIP)
+  const storage = services.openStorage(`store-${OWNER_ID}-${STORE_ID}`)
+  jest.spyOn(storage, 'getMany').mockRejectedValue(new Error('disk failure'))
+  await expect((await startApp(services)).signIn()).rejects.toThrow('disk failure')
+  expect((await startApp(services)).getState().phase).toBe('signedOut')
 })

@@ -1,20 +1,19 @@
 // Moves the app between its session states: sign-in, store setup, an open store and lost access.
 
 import { Mutex } from 'async-mutex'
-import { ensureDeviceIdentity } from '../commands/deviceIdentity'
-import { readPendingChangeCount } from '../database/syncQueue'
-import { storeKey } from '../database/tables'
-import { RuleError } from '../domain/ruleError'
 import type { NewStore } from '../domain/store'
 import type { AuthUser, Membership } from '../firebase/types'
 import { APP_STORAGE_NAME, type Services } from '../services'
-import { openSyncEngine } from '../sync/openSyncEngine'
+import { buildSessionState } from './buildSessionState'
+import { pushPendingChanges } from './pushPendingChanges'
 import { SessionCache, type CachedSession } from './sessionCache'
 import type { SessionState, StoreSession } from './sessionState'
 import { StoreDatabases } from './storeDatabases'
 
 export class SessionController {
   private state: SessionState = { phase: 'starting' }
+  /** Null after a sign-out. Only the latest attempt may change the state. */
+  private latestSignInAttempt: symbol | null = null
   private readonly listeners = new Set<() => void>()
   private readonly transitionMutex = new Mutex()
   private readonly cache: SessionCache
@@ -35,7 +34,8 @@ export class SessionController {
   /** Restores the cached session. It makes no network call. */
   start = async (): Promise<void> => {
     try {
-      this.setState(await this.buildState(await this.cache.readSession()))
+      const cached = await this.cache.readSession()
+      this.setState(await buildSessionState(this.services, this.databases, cached))
     } catch (error) {
       this.setState({ phase: 'startFailed', error })
     }
@@ -43,31 +43,39 @@ export class SessionController {
 
   /** Does nothing if the user cancels the account chooser. */
   signIn = async (): Promise<void> => {
-    const idToken = await this.services.device.googleSignIn.requestIdToken()
+    const { backend, device } = this.services
+    const idToken = await device.googleSignIn.requestIdToken()
     if (idToken === null) return
-    const user = await this.services.backend.auth.signInWithGoogle(idToken)
-    await this.enter({ user, membership: await this.fetchMembership(user) })
+    const attempt = Symbol('sign-in attempt')
+    this.latestSignInAttempt = attempt
+    const user = await backend.auth.signInWithGoogle(idToken)
+    if (this.latestSignInAttempt === null) return backend.auth.signOut()
+    const membership = await this.fetchMembership(user)
+    await this.enterSession({ user, membership }, () => this.latestSignInAttempt === attempt)
     if (this.state.phase === 'open') void this.state.session.syncEngine.syncNow()
   }
 
   signOut = async (): Promise<void> => {
-    await this.enter(null)
+    this.latestSignInAttempt = null
+    await this.enterSession(null)
     await this.services.backend.auth.signOut()
     await this.services.device.googleSignIn.signOut()
   }
 
   /** Asks the server which store the user belongs to, and accepts an invitation if there is one. */
   refreshMembership = async (): Promise<void> => {
-    const stateBefore = this.state
+    const { state } = this
     const user = this.getUser()
     const membership = await this.fetchMembership(user)
-    const hasNoNewStore = stateBefore.phase === 'noStore' && membership?.status !== 'active'
-    if (this.state === stateBefore && !hasNoNewStore) await this.enter({ user, membership })
+    if (state.phase === 'noStore' && membership?.status !== 'active') return
+    await this.enterSession({ user, membership }, () => this.state === state)
   }
 
   createStore = async (store: NewStore): Promise<void> => {
+    const { state } = this
     const user = this.getUser()
-    await this.enter({ user, membership: await this.services.backend.account.createStore(store) })
+    const membership = await this.services.backend.account.createStore(store)
+    await this.enterSession({ user, membership }, () => this.state === state)
   }
 
   /** Goes on to Store Setup. Only a deleted store's database is erased, since it can never sync. */
@@ -76,41 +84,38 @@ export class SessionController {
     if (state.phase !== 'accessEnded') return
     if (state.reason === 'storeDeleted')
       await this.databases.erase(state.user.userId, state.storeId)
-    await this.enter({ user: state.user, membership: null })
+    await this.enterSession({ user: state.user, membership: null }, () => this.state === state)
   }
 
-  leaveStore = async (memberId: string): Promise<void> => {
+  leaveStore = async (): Promise<void> => {
+    const { state } = this
     const user = this.getUser()
-    const { storeId, role } = this.getSession()
-    await this.pushPendingChanges()
-    await this.services.backend.account.removeMember({ storeId, memberId })
-    await this.enter({ user, membership: { storeId, role, status: 'removed' } })
+    const { storeId, role, syncEngine } = this.getSession()
+    await pushPendingChanges(syncEngine)
+    await this.services.backend.account.removeMember({ storeId, memberId: user.userId })
+    const membership = { storeId, role, status: 'removed' } as const
+    await this.enterSession({ user, membership }, () => this.state === state)
   }
 
   deleteStore = async (storeName: string): Promise<void> => {
+    const { state } = this
     const user = this.getUser()
     const { storeId } = this.getSession()
     await this.services.backend.account.deleteStore({ storeId, storeName })
-    await this.enter({ user, membership: null })
+    // A sync that was denied during the deletion may have ended the access already.
+    const isStoreShown = () =>
+      this.state === state || (this.state.phase === 'accessEnded' && this.state.user === user)
+    await this.enterSession({ user, membership: null }, isStoreShown)
     await this.databases.erase(user.userId, storeId)
   }
 
   deleteAccount = async (): Promise<void> => {
     const { userId } = this.getUser()
-    await this.pushPendingChanges()
-    const storeIds = await this.databases.listStoreIds(userId)
-    for (const storeId of storeIds) {
-      const database = await this.databases.open(userId, storeId)
-      const unsyncedCount = await database.read(readPendingChangeCount)
-      if (unsyncedCount > 0)
-        throw new RuleError(
-          'unsyncedChanges',
-          `store ${storeId} has ${unsyncedCount} unsynced changes`,
-        )
-    }
+    if (this.state.phase === 'open') await pushPendingChanges(this.state.session.syncEngine)
+    await this.databases.assertAllSynced(userId)
     await this.services.backend.account.deleteAccount()
     await this.signOut()
-    for (const storeId of storeIds) await this.databases.erase(userId, storeId)
+    await this.databases.eraseAll(userId)
   }
 
   private getUser(): AuthUser {
@@ -130,12 +135,6 @@ export class SessionController {
     for (const listener of this.listeners) listener()
   }
 
-  private async pushPendingChanges(): Promise<void> {
-    if (this.state.phase !== 'open') return
-    const { syncEngine } = this.state.session
-    if (syncEngine.getStatus().pendingCount > 0) await syncEngine.syncNow()
-  }
-
   private async fetchMembership({ userId }: AuthUser): Promise<Membership | null> {
     const { account } = this.services.backend
     const membership = await account.readMembership(userId)
@@ -144,67 +143,36 @@ export class SessionController {
       : ((await account.linkInvitation()) ?? membership)
   }
 
-  /** Caches `cached` and shows its state. A store that is already open stays open. */
-  private enter(cached: CachedSession | null): Promise<void> {
+  /**
+   * Caches `cached` and shows its state. A store that is already open stays open.
+   * `isStillValid` is false if another transition has made the server's response obsolete.
+   */
+  private enterSession(cached: CachedSession | null, isStillValid = () => true): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
-      const openSession = this.state.phase === 'open' ? this.state.session : null
-      if (openSession && isSameSession(openSession, cached)) return
-      await this.cache.writeSession(cached)
-      const state = await this.buildState(cached)
+      const previousState = this.state
+      if (!isStillValid() || isOpenSession(previousState, cached)) return
+      const state = await buildSessionState(this.services, this.databases, cached)
+      try {
+        await this.cache.writeSession(cached)
+      } catch (error) {
+        await stopSync(state)
+        throw error
+      }
       this.setState(state)
-      await openSession?.syncEngine.stop()
+      await stopSync(previousState)
     })
-  }
-
-  private async buildState(cached: CachedSession | null): Promise<SessionState> {
-    if (!cached) return { phase: 'signedOut' }
-    const { user, membership } = cached
-    if (!membership) return { phase: 'noStore', user }
-    const { storeId, status } = membership
-    if (status === 'active')
-      return { phase: 'open', user, session: await this.openSession(user, membership) }
-
-    const database = await this.databases.open(user.userId, storeId)
-    const store = await database.read((reader) => reader.get(storeKey))
-    if (!store) return { phase: 'noStore', user }
-    const unsyncedCount = await database.read(readPendingChangeCount)
-    return {
-      phase: 'accessEnded',
-      user,
-      reason: status,
-      storeId,
-      storeName: store.name,
-      unsyncedCount,
-    }
-  }
-
-  private async openSession(
-    { userId, email }: AuthUser,
-    { storeId, role }: Membership,
-  ): Promise<StoreSession> {
-    const { backend, device } = this.services
-    const database = await this.databases.open(userId, storeId)
-    const context = {
-      database,
-      userId,
-      role,
-      getNow: () => Date.now(),
-      getRandomBytes: device.getRandomBytes,
-    }
-    await ensureDeviceIdentity(context, device)
-    return {
-      ...context,
-      storeId,
-      email,
-      syncEngine: await openSyncEngine({ ...context, backend, storeId }),
-    }
   }
 }
 
-function isSameSession(session: StoreSession, cached: CachedSession | null): boolean {
+async function stopSync(state: SessionState): Promise<void> {
+  if (state.phase === 'open') await state.session.syncEngine.stop()
+}
+
+function isOpenSession(state: SessionState, cached: CachedSession | null): boolean {
   return (
-    cached?.user.userId === session.userId &&
+    state.phase === 'open' &&
+    cached?.user.userId === state.user.userId &&
     cached.membership?.status === 'active' &&
-    cached.membership.storeId === session.storeId
+    cached.membership.storeId === state.session.storeId
   )
 }

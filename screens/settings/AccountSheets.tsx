@@ -52,3 +52,20 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     />
   )
 }
+
+type OwnerHasStoreSheetProps = { onDeleteStore: () => void; onClose: () => void }
+
+/** Takes the place of DeleteAccountSheet for an Owner, whose store must be deleted first. */
+export function OwnerHasStoreSheet({ onDeleteStore, onClose }: OwnerHasStoreSheetProps) {
+  const { t } = useTranslation()
+  return (
+    <ConfirmSheet
+      title={t('settings.deleteAccount.action')}
+      message={t('errors.backend.ownerHasStore')}
+      confirmLabel={t('settings.deleteStore.action')}
+      isDestructive
+      onConfirm={onDeleteStore}
+      onClose={onClose}
+    />
+  )
+}

@@ -20,8 +20,10 @@ import {
 import { useSyncStatus } from '../../lib/hooks/useSyncStatus'
 import { useToday } from '../../lib/hooks/useToday'
 import { describeError } from '../../lib/i18n/describeError'
-import { DeleteAccountSheet, SignOutSheet } from './AccountSheets'
+import { DeleteAccountSheet, OwnerHasStoreSheet, SignOutSheet } from './AccountSheets'
 import { DeleteStoreSheet, LeaveStoreSheet } from './StoreExitSheets'
+
+type AccountSheetName = 'signOut' | 'deleteStore' | 'leave' | 'deleteAccount' | 'ownerHasStore'
 
 /** Each language is named in itself, so that a user who cannot read the current one finds theirs. */
 const LANGUAGE_OPTIONS = [
@@ -129,9 +131,7 @@ function AccountSection() {
   const { t } = useTranslation()
   const { email, role } = useStoreSession()
   const { pendingCount } = useSyncStatus()
-  const [sheet, setSheet] = useState<'signOut' | 'deleteStore' | 'leave' | 'deleteAccount' | null>(
-    null,
-  )
+  const [sheet, setSheet] = useState<AccountSheetName | null>(null)
   const closeSheet = () => setSheet(null)
   return (
     <Section title={t('settings.account')}>
@@ -161,13 +161,16 @@ function AccountSection() {
           icon="account-remove-outline"
           tone="error"
           title={t('settings.deleteAccount.action')}
-          onPress={() => setSheet('deleteAccount')}
+          onPress={() => setSheet(role === 'owner' ? 'ownerHasStore' : 'deleteAccount')}
         />
       </RowCard>
       {sheet === 'signOut' && <SignOutSheet unsyncedCount={pendingCount} onClose={closeSheet} />}
       {sheet === 'deleteStore' && <DeleteStoreSheet onClose={closeSheet} />}
       {sheet === 'leave' && <LeaveStoreSheet onClose={closeSheet} />}
       {sheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
+      {sheet === 'ownerHasStore' && (
+        <OwnerHasStoreSheet onDeleteStore={() => setSheet('deleteStore')} onClose={closeSheet} />
+      )}
     </Section>
   )
 }

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet'
 import { TextField } from '../../components/form/TextField'
 import { isSameStoreName } from '../../lib/domain/storeName'
 import { useAccountActions } from '../../lib/hooks/accountActions'
-import { useStore, useStoreSession } from '../../lib/hooks/storeSession'
+import { useStore } from '../../lib/hooks/storeSession'
 
 export function DeleteStoreSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
@@ -41,9 +41,7 @@ export function DeleteStoreSheet({ onClose }: { onClose: () => void }) {
 export function LeaveStoreSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
   const { name } = useStore()
-  const { userId } = useStoreSession()
-  const { leaveStore } = useAccountActions()
-  const leaving = useMutation({ mutationFn: () => leaveStore(userId) })
+  const leaving = useMutation({ mutationFn: useAccountActions().leaveStore })
   return (
     <ConfirmSheet
       title={t('settings.leave.title', { name })}
