@@ -6,6 +6,8 @@ import { toBackendError } from './toBackendError'
 test.each([
   ['auth/network-request-failed', 'unreachable'],
   ['auth/too-many-requests', 'overloaded'],
+  ['auth/internal-error-encountered.', 'unreachable'],
+  ['auth/the-service-is-currently-unavailable.', 'overloaded'],
   ['auth/user-token-expired', 'unauthenticated'],
   ['auth/invalid-credential', 'signInRefused'],
   ['auth/user-disabled', 'signInRefused'],

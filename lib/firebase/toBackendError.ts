@@ -23,6 +23,9 @@ const CODES_BY_AUTH_CODE: Record<string, BackendErrorCode> = {
   'auth/internal-error': 'unreachable',
   'auth/too-many-requests': 'overloaded',
   'auth/quota-exceeded': 'overloaded',
+  // Auth builds the code of an HTTP 500 or 503 from the server's message, with its full stop.
+  'auth/internal-error-encountered.': 'unreachable',
+  'auth/the-service-is-currently-unavailable.': 'overloaded',
   'auth/user-token-expired': 'unauthenticated',
   'auth/invalid-user-token': 'unauthenticated',
   'auth/invalid-refresh-token': 'unauthenticated',
