@@ -1,9 +1,9 @@
 // The app in a development build: the real device, with test logins and the emulators.
 
-import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import Constants from 'expo-constants'
 import App from '../App'
 import { createDevice } from '../lib/device/createDevice'
+import { openStorage } from '../lib/device/openStorage'
 import { createSecurePersistence } from '../lib/firebase/createSecurePersistence'
 import type { Services } from '../lib/services'
 import { createEmulatorBackend } from './createEmulatorBackend'
@@ -18,7 +18,7 @@ function getEmulatorHost(): string {
 
 const device = createDevice(testGoogleSignIn)
 const services: Services = {
-  openStorage: createAsyncStorage,
+  openStorage,
   backend: createEmulatorBackend(getEmulatorHost(), createSecurePersistence(device.secureStorage)),
   device,
 }

@@ -50,7 +50,7 @@ export const dataExport: typeof english = {
     product: 'Mặt hàng',
     quantity: 'Số lượng',
     reason: 'Lý do',
-    refundDue: 'Cần hoàn lại',
+    refundDue: 'Cần trả lại',
     sku: 'Mã hàng',
     status: 'Trạng thái',
     subtotal: 'Tiền hàng',
@@ -69,6 +69,6 @@ export const dataExport: typeof english = {
     yes: 'Có',
     no: 'Không',
     invoiceKind: { sale: 'Bán hàng', openingBalance: 'Nợ cũ' },
-    paymentKind: { payment: 'Thu nợ', mistake: 'Hủy khoản thu', refundDue: 'Hoàn tiền' },
+    paymentKind: { payment: 'Thu nợ', mistake: 'Hủy khoản thu', refundDue: 'Trả lại tiền' },
   },
 }

@@ -46,14 +46,14 @@ export const sync: typeof english = {
   entity: {
     store: 'Cài đặt cửa hàng',
     member: 'Nhân viên',
-    product: 'Sản phẩm',
+    product: 'Mặt hàng',
     customer: 'Khách hàng',
     expense: 'Khoản chi',
-    draft: 'Đơn nháp',
+    draft: 'Đơn tạm',
     invoice: 'Đơn bán',
     invoiceVoid: 'Hủy đơn',
     payment: 'Thu nợ',
-    refund: 'Hoàn tiền',
+    refund: 'Trả lại tiền',
     stockMovement: 'Điều chỉnh kho',
   },
   reason: {
