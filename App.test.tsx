@@ -1,11 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 import App from './App'
 import { BackendError } from './lib/firebase/backendError'
 import { createMockServices } from './testing/mockServices'
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }))
-const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
+import { enterText, pressButton, selectOption } from './testing/screenSteps'
 
 async function openStoreSetup(currencyCode = 'VND') {
   const services = createMockServices()
@@ -20,14 +17,14 @@ async function openStoreSetup(currencyCode = 'VND') {
   })
   services.backend.account.createStore.mockRejectedValue(new BackendError('unreachable', 'offline'))
   render(<App services={services} />)
-  await press('Continue with Google')
+  await pressButton('Continue with Google')
   await screen.findByRole('heading', { name: 'Store Setup' })
-  fill('Store name', 'Quán Mai')
+  await enterText('Store name', 'Quán Mai')
   return services.backend.account
 }
 
 async function submitSetup({ createStore }) {
-  await press('Create store')
+  await pressButton('Create store')
   await screen.findByText(/No connection/)
   return createStore.mock.calls[0][0]
 }
@@ -49,7 +46,7 @@ test('a refused sign-in shows an inline error', async () => {
     new BackendError('signInRefused', 'disabled'),
   )
   render(<App services={services} />)
-  await press('Continue with Google')
+  await pressButton('Continue with Google')
   expect(await screen.findByRole('alert')).toHaveTextContent(/could not be signed in/)
 })
 
@@ -66,21 +63,21 @@ test('a crash while rendering offers a restart', async () => {
     timeZone: 'Not/AZone',
   })
   render(<App services={services} />)
-  await press('Continue with Google')
-  await press('Restart')
+  await pressButton('Continue with Google')
+  await pressButton('Restart')
   expect(services.device.restartApp).toHaveBeenCalled()
   consoleError.mockRestore()
 })
 
 test('a store that sells in VND must choose a tax method', async () => {
   await openStoreSetup()
-  await press('Create store')
+  await pressButton('Create store')
   expect(await screen.findByText('Choose how you pay tax')).toBeOnTheScreen()
 })
 
 test('a store in another currency has its tax included in its prices', async () => {
   const account = await openStoreSetup('USD')
-  fill('Goods', '8,875')
+  await enterText('Goods', '8,875')
   expect(await submitSetup(account)).toMatchObject({
     initialTaxMethod: 'includedInPrice',
     taxRates: { goods: 8.875 },
@@ -89,10 +86,34 @@ test('a store in another currency has its tax included in its prices', async () 
 
 test('a household business enters its earlier revenue under its category', async () => {
   const account = await openStoreSetup()
-  await press('Food service', 'radio')
-  await press(/Household business/, 'radio')
-  fill(/^Q1/, '120.000.000')
+  await selectOption('Food service')
+  await selectOption(/Household business/)
+  await enterText(/^Q1/, '120.000.000')
   expect(Object.values((await submitSetup(account)).priorRevenue)).toEqual([
     { goods: 0, food: 120_000_000, service: 0 },
   ])
+})
+
+test('an invalid rate does not block the setup of a household business', async () => {
+  const account = await openStoreSetup()
+  await selectOption(/Tax is included/)
+  await enterText('Goods', '101')
+  await selectOption(/Household business/)
+  expect((await submitSetup(account)).initialTaxMethod).toBe('vietnamHousehold')
+})
+
+test('invalid earlier revenue does not block the setup of another tax method', async () => {
+  const account = await openStoreSetup()
+  await selectOption(/Household business/)
+  await enterText(/^Q1/, '11.5')
+  await selectOption(/Tax is included/)
+  expect((await submitSetup(account)).priorRevenue).toEqual({})
+})
+
+test('a failed start can be left by signing out', async () => {
+  const services = createMockServices()
+  await services.openStorage('app').setMany({ session: '{' })
+  render(<App services={services} />)
+  await pressButton('Sign out')
+  expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen()
 })

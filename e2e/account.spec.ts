@@ -20,7 +20,7 @@ async function inviteStaff(page, email) {
   await pressButton(page, 'Invite staff')
   await fillField(page, 'E-mail', email)
   await pressButton(page, 'Invite')
-  await expect(page.getByText('Invited', { exact: true })).toBeVisible()
+  await expect(page.getByText('Invited – joins at their next sign-in')).toBeVisible()
 }
 
 async function openStaffScreen(page) {

@@ -55,7 +55,7 @@ export function OpenStore(props: OpenStoreProps) {
   })
 
   if (!isCatalogReady) return <PreparingStoreScreen syncEngine={syncEngine} />
-  if (error) return <FailureScreen error={error} />
+  if (error) return <FailureScreen error={error} offersSignOut />
   if (!store) return null
   return (
     <ServicesProvider value={userServices}>

@@ -19,7 +19,7 @@ export function SessionSwitch({
     case 'starting':
       return null
     case 'startFailed':
-      return <FailureScreen error={state.error} />
+      return <FailureScreen error={state.error} offersSignOut />
     case 'signedOut':
       return <SignInScreen />
     case 'noStore':

@@ -28,7 +28,7 @@ test('sign-in and store setup', async ({ openSignedOutDevice, t }) => {
 
   await fillField(page, t('settings.store.name'), 'Tạp hóa Cô Mai')
   await page.getByRole('radio', { name: t('settings.tax.vietnamHousehold.title') }).click()
-  await page.getByText(t('settings.priorRevenue.heading')).scrollIntoViewIfNeeded()
+  await page.getByText(t('householdTax.priorRevenue')).scrollIntoViewIfNeeded()
   await captureScreen(page, 'auth-setup-household')
   await pressButton(page, t('auth.setup.create'))
   await device.waitUntilSynced()

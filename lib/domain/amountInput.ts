@@ -15,10 +15,12 @@ function toScaledInteger(integerPart: string, fractionPart: string, digits: numb
 }
 
 function removeCurrencyMarks(text: string, currency: string): string {
-  const marks = currency === 'VND' ? 'VND|VNĐ|đồng|đ|d' : currency
+  const currencyNames = currency === 'VND' ? 'VND|VNĐ|đồng|dong|đ|d' : currency
+  const mark = `(?:\\p{Sc}|[A-Z]{1,2}\\$|${currencyNames})`
   return text
     .normalize('NFKC')
-    .replace(new RegExp(`^\\s*(?:\\p{Sc}|${marks})|(?:\\p{Sc}|${marks})\\s*$`, 'iu'), '')
+    .replace(/\p{Cf}/gu, '')
+    .replace(new RegExp(`^\\s*${mark}|${mark}\\s*$`, 'iu'), '')
     .replace(/’/g, "'")
     .trim()
 }

@@ -2,18 +2,12 @@
 
 import { sumBy } from './arithmetic'
 import type { DaySummary } from './daySummary'
-import { TAX_CATEGORIES, type TaxCategory } from './fields'
+import { mapCategories, TAX_CATEGORIES, type TaxCategory } from './fields'
 
 export type CategoryAmounts = Record<TaxCategory, number>
 
-export function buildCategoryAmounts(
-  getAmount: (category: TaxCategory) => number,
-): CategoryAmounts {
-  return { goods: getAmount('goods'), food: getAmount('food'), service: getAmount('service') }
-}
-
 export function addCategoryAmounts(addends: readonly CategoryAmounts[]): CategoryAmounts {
-  return buildCategoryAmounts((category) => sumBy(addends, (addend) => addend[category]))
+  return mapCategories((category) => sumBy(addends, (addend) => addend[category]))
 }
 
 export function sumCategories(amounts: CategoryAmounts): number {
@@ -21,7 +15,7 @@ export function sumCategories(amounts: CategoryAmounts): number {
 }
 
 export function sumRevenueByCategory(summaries: readonly DaySummary[]): CategoryAmounts {
-  const amounts = buildCategoryAmounts(() => 0)
+  const amounts = mapCategories(() => 0)
   for (const { taxGroups } of summaries) {
     for (const { taxCategory, revenue } of taxGroups) amounts[taxCategory] += revenue
   }

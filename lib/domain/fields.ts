@@ -15,6 +15,12 @@ export type TaxCategory = (typeof TAX_CATEGORIES)[number]
 export type TenderMethod = (typeof TENDER_METHODS)[number]
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number]
 
+export function mapCategories<Value>(
+  getValue: (category: TaxCategory) => Value,
+): Record<TaxCategory, Value> {
+  return { goods: getValue('goods'), food: getValue('food'), service: getValue('service') }
+}
+
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/)
 export const timestampSchema = z.int().min(0).max(8_640_000_000_000_000)
 export const businessDateSchema = z.iso.date('dateInvalid')

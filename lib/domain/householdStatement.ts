@@ -47,6 +47,10 @@ export function getRequiredBook({ isLiable }: HouseholdStatement): BookForm {
   return isLiable ? 'S2a-HKD' : 'S1a-HKD'
 }
 
+export function getPitReductionKind({ pitReduction }: HouseholdStatement) {
+  return pitReduction > 0 ? 'pitReduction' : 'pitReductionReversal'
+}
+
 /** `period` is a quarter or the whole of `householdYear`. Returns null for a year without rules. */
 export function buildHouseholdStatement(
   householdYear: HouseholdYear,

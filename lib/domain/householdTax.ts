@@ -1,8 +1,8 @@
 // The VAT and personal income tax (PIT) of a Vietnamese household business on year-to-date revenue.
 
 import { calculatePercentage } from './arithmetic'
-import { buildCategoryAmounts, sumCategories, type CategoryAmounts } from './categoryAmounts'
-import { TAX_CATEGORIES } from './fields'
+import { sumCategories, type CategoryAmounts } from './categoryAmounts'
+import { mapCategories, TAX_CATEGORIES } from './fields'
 import { getHouseholdTaxRules, type HouseholdTaxRules } from './householdTaxRules'
 
 export type HouseholdTaxInput = {
@@ -45,7 +45,7 @@ export function calculatePitBase(
 }
 
 function applyRates(amounts: CategoryAmounts, rates: CategoryAmounts): CategoryAmounts {
-  return buildCategoryAmounts((category) => calculatePercentage(amounts[category], rates[category]))
+  return mapCategories((category) => calculatePercentage(amounts[category], rates[category]))
 }
 
 function getReductionPercent({ pitReduction }: HouseholdTaxRules, revenue: number): number {
@@ -58,8 +58,8 @@ export function calculateHouseholdTax(input: HouseholdTaxInput): HouseholdTax {
   const rules = getHouseholdTaxRules(year)
   if (!rules || !isLiableForTax(input)) {
     return {
-      vatByCategory: buildCategoryAmounts(() => 0),
-      pitByCategory: buildCategoryAmounts(() => 0),
+      vatByCategory: mapCategories(() => 0),
+      pitByCategory: mapCategories(() => 0),
       pitReduction: 0,
       totalDue: 0,
     }

@@ -10,7 +10,7 @@ import {
 import type { DaySummary } from './daySummary'
 import { isLiableForTax, type HouseholdTaxInput } from './householdTax'
 import { getHouseholdTaxRules } from './householdTaxRules'
-import { getPeriod, getQuarter, listPeriods, type Period } from './period'
+import { getPeriod, getPeriodCode, listPeriods, type Period } from './period'
 import { getTaxYear, type Store } from './store'
 
 export type HouseholdYear = {
@@ -37,6 +37,10 @@ export function getYearPeriod(year: number): Period {
   return getPeriod('year', `${year}-01-01`)
 }
 
+export function listStartedQuarters(year: number, today: string): Period[] {
+  return listPeriods('quarter', getYearPeriod(year)).filter(({ from }) => from <= today)
+}
+
 export function usesHouseholdTax(store: Store, year: number): boolean {
   return getTaxYear(store, year).taxMethod === 'vietnamHousehold'
 }
@@ -51,7 +55,7 @@ export function getPriorRevenue(store: Store, period: Period): CategoryAmounts {
   return addCategoryAmounts(
     listPeriods('quarter', period)
       .filter(({ from, to }) => period.from <= from && to <= period.to)
-      .flatMap(({ from }) => store.priorRevenue[`${getYear(from)}-Q${getQuarter(from)}`] ?? []),
+      .flatMap((quarter) => store.priorRevenue[getPeriodCode(quarter)] ?? []),
   )
 }
 

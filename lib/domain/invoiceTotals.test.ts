@@ -11,14 +11,12 @@ const lineArbitrary = fc.record({
   taxRate: fc.integer({ min: 0, max: 100_000 }).map((thousandths) => thousandths / 1000),
 })
 
-const saleArbitrary = fc
-  .array(lineArbitrary, { minLength: 1, maxLength: 30 })
-  .chain((lines) =>
-    fc.record({
-      lines: fc.constant(lines),
-      discount: fc.integer({ min: 0, max: calculateSubtotal(lines) }),
-    }),
-  )
+const saleArbitrary = fc.array(lineArbitrary, { minLength: 1, maxLength: 30 }).chain((lines) =>
+  fc.record({
+    lines: fc.constant(lines),
+    discount: fc.integer({ min: 0, max: calculateSubtotal(lines) }),
+  }),
+)
 
 function checkTotals(assertTotals) {
   fc.assert(

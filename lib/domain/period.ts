@@ -1,6 +1,6 @@
 // Calendar periods: a day, a month, a quarter or a year.
 
-import { addDays, getYear, type DateRange } from './businessDate'
+import { addDays, getMonth, getYear, type DateRange } from './businessDate'
 
 export const PERIOD_TYPES = ['day', 'month', 'quarter', 'year'] as const
 
@@ -32,6 +32,12 @@ export function getPeriod(type: PeriodType, date: string): Period {
     from: getFirstDate(getYear(date), firstMonthIndex),
     to: addDays(getFirstDate(getYear(date), firstMonthIndex + monthCount), -1),
   }
+}
+
+/** Returns `2027-01-11`, `2027-01`, `2027-Q1` or `2027`. */
+export function getPeriodCode({ type, from }: Period): string {
+  const year = String(getYear(from))
+  return { day: from, month: getMonth(from), quarter: `${year}-Q${getQuarter(from)}`, year }[type]
 }
 
 export function getPreviousPeriod(period: Period): Period {

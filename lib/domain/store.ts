@@ -23,7 +23,7 @@ export const taxMethodSchema = z.enum(['includedInPrice', 'vietnamHousehold'])
 const yearKeySchema = z.string().regex(/^\d{4}$/)
 const quarterKeySchema = z.string().regex(/^\d{4}-Q[1-4]$/)
 
-const taxYearSchema = z.strictObject({
+export const taxYearSchema = z.strictObject({
   taxMethod: taxMethodSchema,
   expectsRevenueAboveThreshold: z.boolean(),
 })
@@ -46,7 +46,7 @@ export const storeSettingsSchema = z.strictObject({
   invoicePrefix: z.string().regex(/^[A-Z0-9]{1,8}$/, 'prefixInvalid'),
   /** Each entry applies from its year until the year of the next entry. */
   taxYears: z.record(yearKeySchema, taxYearSchema),
-  /** Revenue earned before the store used the app, keyed by quarter, such as `2027-Q1`. */
+  /** Revenue earned before the store used the app, keyed by the quarter's getPeriodCode. */
   priorRevenue: z.record(quarterKeySchema, z.record(taxCategorySchema, amountSchema)),
   bankAccount: bankAccountSchema.nullable(),
 })

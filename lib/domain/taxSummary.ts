@@ -5,7 +5,11 @@ import { getYear } from './businessDate'
 import { addCategoryAmounts, sumCategories, sumRevenueByCategory } from './categoryAmounts'
 import { addToTaxGroups, type DaySummary, type TaxGroup } from './daySummary'
 import { TAX_CATEGORIES, type TaxCategory } from './fields'
-import type { HouseholdStatement, StatementLine } from './householdStatement'
+import {
+  getPitReductionKind,
+  type HouseholdStatement,
+  type StatementLine,
+} from './householdStatement'
 import type { HouseholdTaxRules } from './householdTaxRules'
 import { getPriorRevenue, usesHouseholdTax } from './householdYear'
 import type { Period } from './period'
@@ -70,10 +74,11 @@ function listLineRows(line: StatementLine, rules: HouseholdTaxRules): TaxRow[] {
   return rows
 }
 
-function listStatementRows({ lines, rules, pitReduction }: HouseholdStatement): TaxRow[] {
+function listStatementRows(statement: HouseholdStatement): TaxRow[] {
+  const { lines, rules, pitReduction } = statement
   const rows = lines.flatMap((line) => listLineRows(line, rules))
   if (rules.pitReduction && pitReduction !== 0) {
-    const kind = pitReduction > 0 ? 'pitReduction' : 'pitReductionReversal'
+    const kind = getPitReductionKind(statement)
     rows.push({ kind, revenue: null, rate: rules.pitReduction.percent, taxDue: -pitReduction })
   }
   return rows

@@ -1,38 +1,23 @@
 import { ValueType } from 'exceljs'
 import { listSheetRows, loadWorkbook } from '../../testing/exportedWorkbook'
 import { TEST_TODAY } from '../../testing/factories'
-import { createMockDevice } from '../../testing/mockServices'
 import {
   addExpense,
   addSale,
   crossThresholdInThirdQuarter,
   HOUSEHOLD_FIELDS,
 } from '../../testing/reportFixtures'
+import { runExport } from '../../testing/runExport'
 import { actAsStaff, addCustomer, openTestStore } from '../../testing/testStore'
 import { voidInvoice } from '../commands/sales'
-import { readStore } from '../database/queries/store'
 import { getPeriod } from '../domain/period'
-import { createI18n } from '../i18n/createI18n'
-import { createFormatter } from '../i18n/formatter'
-import { exportDocument } from './exportDocument'
 
 const STORE_NAME = "Mai's Corner Shop"
 const THIRD_QUARTER = getPeriod('quarter', '2026-08-15')
 const HEADING_ROW_COUNT = 3
 
-async function runExport(context, request = {}, language = 'en') {
-  const { files } = createMockDevice()
-  const onProgress = jest.fn()
-  const formatter = createFormatter(language, await context.database.read(readStore))
-  const { name } = await exportDocument(
-    { ...context, files, onProgress, formatter, t: createI18n(language).t },
-    { documentType: 'report', format: 'xlsx', period: getPeriod('month', TEST_TODAY), ...request },
-  )
-  return { name, bytes: files.saveExport.mock.calls[0][1], onProgress }
-}
-
-async function exportWorkbook(context, request, language) {
-  return loadWorkbook((await runExport(context, request, language)).bytes)
+async function exportWorkbook(context, request, onProgress) {
+  return loadWorkbook((await runExport(context, request, onProgress)).bytes)
 }
 
 async function exportHtml(context, request) {
@@ -93,6 +78,31 @@ describe('exportDocument', () => {
     const fractions = onProgress.mock.calls.flat()
     expect(fractions.length).toBeGreaterThan(30)
     expect(fractions).toEqual([...fractions].sort((a, b) => a - b))
+  })
+})
+
+describe('a sale made during an export', () => {
+  /** Sells on the first of the month as soon as the export has read that day. */
+  async function sellDuringExport() {
+    const context = await openStoreWithSales()
+    const onProgress = jest.fn()
+    const progressAtSale = new Promise((resolve) =>
+      onProgress.mockImplementationOnce(async () => {
+        await addSale(context, '2027-01-01', 5000)
+        resolve(onProgress.mock.calls.length)
+      }),
+    )
+    const workbook = await exportWorkbook(context, {}, onProgress)
+    return { workbook, readDayCount: await progressAtSale }
+  }
+
+  test('does not wait for the rest of the month to be read', async () => {
+    expect((await sellDuringExport()).readDayCount).toBeLessThan(31)
+  })
+
+  test('is in both the sales log and its total', async () => {
+    const rows = listSheetRows((await sellDuringExport()).workbook, 1).slice(HEADING_ROW_COUNT)
+    expect(rows.map((cells) => cells.at(-1))).toEqual([5000, 220_000, 108_000, 333_000])
   })
 })
 

@@ -4,17 +4,17 @@ import type { CommandContext } from '../commands/context'
 import { assertHistoryComplete, assertOwnerRole } from '../commands/guards'
 import { readReport } from '../database/queries/reports'
 import type { Files, SavedFile } from '../device/types'
-import { getMonth, getYear } from '../domain/businessDate'
 import type { BookForm } from '../domain/householdStatement'
-import { getQuarter, type Period } from '../domain/period'
+import { getPeriodCode, type Period } from '../domain/period'
 import type { Store } from '../domain/store'
 import { yieldToEventLoop } from '../yieldToEventLoop'
 import { buildBook } from './book/book'
 import { renderBookHtml } from './book/bookHtml'
 import { renderBookWorkbook } from './book/bookWorkbook'
 import { buildFileName } from './fileName'
-import { readReportTables } from './report/readReportTables'
+import { readReportRecords } from './report/readReportRecords'
 import { renderReportHtml } from './report/reportHtml'
+import { buildReportTables } from './report/reportTables'
 import { renderReportWorkbook } from './report/reportWorkbook'
 import type { Locale, ReportProgress } from './report/table'
 
@@ -34,14 +34,10 @@ export type ExportContext = CommandContext &
 
 type RenderedDocument = { store: Store; bytes: Uint8Array }
 
-/** The progress at the end of a report's first two stages. Writing the file takes the rest. */
-const PROGRESS_AFTER_READING = 0.4
+/** The progress at the end of a report's first three stages. Writing the file takes the rest. */
+const PROGRESS_AFTER_READING = 0.3
+const PROGRESS_AFTER_ROWS = 0.5
 const PROGRESS_AFTER_LAYOUT = 0.8
-
-function getPeriodCode({ type, from }: Period): string {
-  const year = String(getYear(from))
-  return { day: from, month: getMonth(from), quarter: `${year}-Q${getQuarter(from)}`, year }[type]
-}
 
 function createStageProgress(context: ExportContext, start: number, end: number): ReportProgress {
   return (fraction) => {
@@ -55,12 +51,11 @@ async function renderReport(
   { period, format }: ExportRequest,
 ): Promise<RenderedDocument> {
   const reportReading = createStageProgress(context, 0, PROGRESS_AFTER_READING)
-  const reportLayout = createStageProgress(context, PROGRESS_AFTER_READING, PROGRESS_AFTER_LAYOUT)
-  // One read, so that a sale which syncs meanwhile cannot make the log and the totals disagree.
-  const { report, tables } = await context.database.read(async (reader) => {
-    const report = await readReport(reader, period)
-    return { report, tables: await readReportTables(reader, report, context, reportReading) }
-  })
+  const reportRows = createStageProgress(context, PROGRESS_AFTER_READING, PROGRESS_AFTER_ROWS)
+  const reportLayout = createStageProgress(context, PROGRESS_AFTER_ROWS, PROGRESS_AFTER_LAYOUT)
+  const records = await readReportRecords(context.database, period, reportReading)
+  const tables = await buildReportTables(records, context, reportRows)
+  const { report } = records
   const bytes =
     format === 'pdf'
       ? await context.files.renderPdf(await renderReportHtml(report, tables, context, reportLayout))

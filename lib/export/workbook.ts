@@ -10,8 +10,11 @@ export function createWorkbook(): ExcelJs.Workbook {
   return new Workbook()
 }
 
+/** The fastest level, since compression runs in JavaScript and blocks the UI. */
+const ZIP_OPTIONS = { compression: 'DEFLATE', compressionOptions: { level: 1 } } as const
+
 export async function serializeWorkbook(workbook: ExcelJs.Workbook): Promise<Uint8Array> {
-  return new Uint8Array(await workbook.xlsx.writeBuffer())
+  return new Uint8Array(await workbook.xlsx.writeBuffer({ zip: ZIP_OPTIONS }))
 }
 
 /** A4 portrait, scaled to the width of one page. */

@@ -1,56 +1,48 @@
 // The tax part of Store Setup. A store that sells in VND first chooses its tax method.
 
-import { useWatch, type Control } from 'react-hook-form'
+import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../components/Card'
 import { FormField } from '../../components/form/FormField'
-import { MoneyField, PercentField } from '../../components/form/NumberFields'
+import { MoneyField } from '../../components/form/NumberFields'
 import { getYear } from '../../lib/domain/businessDate'
-import { TAX_CATEGORIES } from '../../lib/domain/fields'
-import { getQuarter } from '../../lib/domain/period'
-import { FormatterProvider } from '../../lib/hooks/storeSession'
+import { listStartedQuarters } from '../../lib/domain/householdYear'
+import { FormatterProvider, useFormatter } from '../../lib/hooks/storeSession'
 import { FieldGroup, TaxMethodField, ThresholdExpectationField } from '../tax/TaxFields'
-import type { StoreSetup, StoreSetupValues } from './storeSetupForm'
+import { TaxRateFields } from '../tax/TaxRateFields'
+import { getSetupTaxMethod, type StoreSetupValues } from './storeSetupForm'
 
-type SetupTaxCardProps = {
-  control: Control<StoreSetupValues, unknown, StoreSetup>
-  timeZone: string
-  today: string
-}
-
-function HouseholdFields({ control, timeZone, today }: SetupTaxCardProps) {
+function HouseholdFields({ today }: { today: string }) {
   const { t } = useTranslation()
+  const { formatPeriod } = useFormatter()
+  const { control } = useFormContext<StoreSetupValues>()
+  const category = t(`common.taxCategory.${useWatch({ control, name: 'category' })}`)
   const year = getYear(today)
   return (
-    <FormatterProvider currency="VND" timeZone={timeZone}>
+    <>
       <FormField control={control} name="expectsRevenueAboveThreshold">
         {(field) => <ThresholdExpectationField {...field} year={year} />}
       </FormField>
       <FieldGroup
-        title={t('settings.priorRevenue.heading')}
-        hint={t('auth.setup.priorRevenueHint')}
+        name="priorRevenue"
+        title={t('householdTax.priorRevenue')}
+        hint={t('auth.setup.priorRevenueHint', { category })}
       >
-        {Array.from({ length: getQuarter(today) }, (_, index) => (
-          <FormField key={index} control={control} name={`priorRevenue.${index}`}>
-            {(field) => (
-              <MoneyField
-                {...field}
-                isOptional
-                label={t('settings.priorRevenue.quarter', { quarter: index + 1, year })}
-              />
-            )}
+        {listStartedQuarters(year, today).map((quarter, index) => (
+          <FormField key={quarter.from} control={control} name={`priorRevenue.${index}`}>
+            {(field) => <MoneyField {...field} isOptional label={formatPeriod(quarter)} />}
           </FormField>
         ))}
       </FieldGroup>
-    </FormatterProvider>
+    </>
   )
 }
 
-export function SetupTaxCard(props: SetupTaxCardProps) {
+export function SetupTaxCard({ timeZone, today }: { timeZone: string; today: string }) {
   const { t } = useTranslation()
-  const { control } = props
+  const { control } = useFormContext<StoreSetupValues>()
   const [currency, chosenMethod] = useWatch({ control, name: ['currency', 'taxMethod'] })
-  const taxMethod = currency === 'VND' ? chosenMethod : 'includedInPrice'
+  const taxMethod = getSetupTaxMethod({ currency, taxMethod: chosenMethod })
   return (
     <Card>
       {currency === 'VND' && (
@@ -58,16 +50,12 @@ export function SetupTaxCard(props: SetupTaxCardProps) {
           {(field) => <TaxMethodField {...field} />}
         </FormField>
       )}
-      {taxMethod === 'vietnamHousehold' && <HouseholdFields {...props} />}
-      {taxMethod === 'includedInPrice' && (
-        <FieldGroup title={t('settings.tax.rates')} hint={t('auth.setup.ratesHint')}>
-          {TAX_CATEGORIES.map((category) => (
-            <FormField key={category} control={control} name={`taxRates.${category}`}>
-              {(field) => <PercentField {...field} label={t(`common.taxCategory.${category}`)} />}
-            </FormField>
-          ))}
-        </FieldGroup>
+      {taxMethod === 'vietnamHousehold' && (
+        <FormatterProvider currency={currency} timeZone={timeZone}>
+          <HouseholdFields today={today} />
+        </FormatterProvider>
       )}
+      {taxMethod === 'includedInPrice' && <TaxRateFields hint={t('auth.setup.ratesHint')} />}
     </Card>
   )
 }

@@ -3,23 +3,22 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppBar } from '../../components/AppBar'
 import { ErrorBanner } from '../../components/Banner'
 import { Button, IconButton } from '../../components/Button'
 import { Card, RowCard } from '../../components/Card'
-import { SegmentedField, SelectField } from '../../components/form/ChoiceFields'
+import { SelectField } from '../../components/form/ChoiceFields'
 import { FormErrorSummary } from '../../components/form/FormErrorSummary'
 import { FormField } from '../../components/form/FormField'
-import { TextField } from '../../components/form/TextField'
-import { useTaxCategoryOptions } from '../../components/form/useEnumOptions'
 import { ListRow } from '../../components/ListRow'
 import { ScreenFrame } from '../../components/ScreenFrame'
 import { getBusinessDate } from '../../lib/domain/businessDate'
 import { listCurrencies } from '../../lib/domain/currency'
 import type { NewStore } from '../../lib/domain/store'
 import { useDevice } from '../../lib/services'
+import { StoreIdentityFields } from '../settings/StoreIdentityFields'
 import { AccountSheet } from './AccountSheet'
 import { InviteCheckSheet } from './InviteCheckSheet'
 import { SetupTaxCard } from './SetupTaxCard'
@@ -43,12 +42,12 @@ export default function StoreSetupScreen({
     listCurrencies().map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
   )
   const [openSheet, setOpenSheet] = useState<'invite' | 'account' | null>(null)
-  const categoryOptions = useTaxCategoryOptions()
   const creation = useMutation({ mutationFn: createStore })
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(storeSetupSchema),
     defaultValues: getDefaultSetupValues(currencyCode, today),
   })
+  const { control, handleSubmit, formState } = form
   const submit = handleSubmit((setup) => creation.mutate(toNewStore(setup, timeZone, today)))
 
   const header = (
@@ -82,44 +81,23 @@ export default function StoreSetupScreen({
           onPress={() => setOpenSheet('invite')}
         />
       </RowCard>
-      <Card>
-        <FormField control={control} name="name">
-          {(field) => (
-            <TextField {...field} label={t('settings.store.name')} autoCapitalize="words" />
-          )}
-        </FormField>
-        <FormField control={control} name="taxId">
-          {(field) => (
-            <TextField
-              {...field}
-              label={t('settings.store.taxId')}
-              isOptional
-              autoCorrect={false}
-            />
-          )}
-        </FormField>
-        <FormField control={control} name="category">
-          {(field) => (
-            <SegmentedField
-              {...field}
-              label={t('settings.store.category')}
-              options={categoryOptions}
-            />
-          )}
-        </FormField>
-        <FormField control={control} name="currency">
-          {(field) => (
-            <SelectField
-              {...field}
-              label={t('settings.store.currency')}
-              placeholder={t('validation.currencyRequired')}
-              hint={t('auth.setup.currencyHint')}
-              options={currencyOptions}
-            />
-          )}
-        </FormField>
-      </Card>
-      <SetupTaxCard control={control} timeZone={timeZone} today={today} />
+      <FormProvider {...form}>
+        <Card>
+          <StoreIdentityFields />
+          <FormField control={control} name="currency">
+            {(field) => (
+              <SelectField
+                {...field}
+                label={t('settings.store.currency')}
+                placeholder={t('validation.currencyRequired')}
+                hint={t('auth.setup.currencyHint')}
+                options={currencyOptions}
+              />
+            )}
+          </FormField>
+        </Card>
+        <SetupTaxCard timeZone={timeZone} today={today} />
+      </FormProvider>
       {openSheet === 'invite' && (
         <InviteCheckSheet
           email={email}

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { AmountRow } from '../../components/AmountRow'
 import { AppText } from '../../components/AppText'
 import { Card, Divider, Section } from '../../components/Card'
-import type { HouseholdStatement, StatementLine } from '../../lib/domain/householdStatement'
+import {
+  getPitReductionKind,
+  type HouseholdStatement,
+  type StatementLine,
+} from '../../lib/domain/householdStatement'
 import { FORM_LINES } from '../../lib/domain/householdTaxRules'
 import { getDueDate } from '../../lib/domain/householdYear'
 import type { Period } from '../../lib/domain/period'
@@ -63,6 +67,12 @@ export function DeclarationCard({
             <Divider />
           </Fragment>
         ))}
+        {statement.pitReduction !== 0 && (
+          <AmountRow
+            label={t(`householdTax.rows.${getPitReductionKind(statement)}`)}
+            value={formatPlainMoney(-statement.pitReduction)}
+          />
+        )}
         {statement.totalPit !== null && (
           <AmountRow
             label={t('householdTax.declaration.deductionUsed')}

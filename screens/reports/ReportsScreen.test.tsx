@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { TEST_NOW, TEST_TODAY } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
 import {
@@ -7,19 +7,14 @@ import {
   crossThresholdInThirdQuarter,
   HOUSEHOLD_FIELDS,
 } from '../../testing/reportFixtures'
+import { pressButton, selectOption } from '../../testing/screenSteps'
 import { actAsStaff, openTestStore } from '../../testing/testStore'
 
 const EXPORT_ACTION = 'Export PDF or Excel'
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name })
-  await waitFor(() => expect(control).toBeEnabled())
-  fireEvent.press(control)
-}
-
 async function exportPdf() {
-  await press(EXPORT_ACTION)
-  await press('Export')
+  await pressButton(EXPORT_ACTION)
+  await pressButton('Export')
 }
 
 async function renderCrossingStore(params) {
@@ -33,7 +28,7 @@ describe('periods', () => {
     const context = await openTestStore()
     await addSale(context, '2026-12-05', 44_000)
     await renderScreen(context, 'Reports')
-    await press('Previous period')
+    await pressButton('Previous period')
     expect(await screen.findByLabelText('Revenue 44,000 ₫')).toBeOnTheScreen()
   })
 
@@ -41,7 +36,7 @@ describe('periods', () => {
     const context = await openTestStore()
     await addSale(context, '2027-01-05', 44_000)
     await renderScreen(context, 'Reports')
-    await press('Tue 5 44,000')
+    await pressButton('Tue 5 44,000')
     expect(await screen.findByLabelText('Net cash 44,000 ₫')).toBeOnTheScreen()
   })
 
@@ -80,7 +75,7 @@ describe('export', () => {
     ['an hour after the last sync', { lastSyncedAt: TEST_NOW - 3_600_000 }, '08:41'],
   ])('says when other devices’ sales were last received: %s', async (_, syncStatus, time) => {
     await renderScreen(await openTestStore(), 'Reports', { syncStatus })
-    await press(EXPORT_ACTION)
+    await pressButton(EXPORT_ACTION)
     expect(
       await screen.findByText(new RegExp(`last received on 11 Jan 2027, ${time}`)),
     ).toBeOnTheScreen()
@@ -88,7 +83,7 @@ describe('export', () => {
 
   test('has no sync warning just after a sync', async () => {
     await renderScreen(await openTestStore(), 'Reports', { syncStatus: { lastSyncedAt: TEST_NOW } })
-    await press(EXPORT_ACTION)
+    await pressButton(EXPORT_ACTION)
     await screen.findByRole('radio', { name: 'Excel' })
     expect(screen.queryByText(/other phones/)).toBeNull()
   })
@@ -98,7 +93,7 @@ describe('export', () => {
     device.files.saveExport.mockRejectedValueOnce(new Error('ENOSPC'))
     await exportPdf()
     await screen.findByText(/could not be saved/)
-    await press('Export')
+    await pressButton('Export')
     expect(await screen.findByText('report_2027-01_Mais-Corner-Shop.pdf')).toBeOnTheScreen()
   })
 
@@ -106,7 +101,7 @@ describe('export', () => {
     const { device } = await renderScreen(await openTestStore(), 'Reports')
     device.sharing.canSendMail.mockResolvedValue(false)
     await exportPdf()
-    await press('Mail')
+    await pressButton('Mail')
     expect(await screen.findByText(/no mail app set up. Use Share/)).toBeOnTheScreen()
     expect(device.sharing.composeMail).not.toHaveBeenCalled()
   })
@@ -115,8 +110,13 @@ describe('export', () => {
 describe('a household business', () => {
   test('is sent from a month to the tax of its quarter', async () => {
     await renderCrossingStore({ periodType: 'month', date: '2026-08-15' })
-    await press(/See the tax for Q3 2026/)
+    await pressButton(/See the tax for Q3 2026/)
     expect(await screen.findByLabelText('Tax due for Q3 2026 12,700,000 ₫')).toBeOnTheScreen()
+  })
+
+  test('sees the PIT reduction in the tax table and among the figures of form 01/CNKD', async () => {
+    await renderCrossingStore({ periodType: 'quarter', date: '2026-08-15' })
+    expect(await screen.findAllByLabelText(/^PIT reduction .*−300,000$/)).toHaveLength(2)
   })
 
   test.each([
@@ -126,15 +126,15 @@ describe('a household business', () => {
     ['month', '2026-08-15', 'Report'],
   ])('preselects for the %s of %s the document %s', async (periodType, date, name) => {
     await renderCrossingStore({ periodType, date })
-    await press(EXPORT_ACTION)
+    await pressButton(EXPORT_ACTION)
     expect(await screen.findByRole('radio', { name })).toBeChecked()
   })
 
   test('exports the quarter’s book from a month', async () => {
     await renderCrossingStore({ periodType: 'month', date: '2026-08-15' })
-    await press(EXPORT_ACTION)
-    await press('S2a-HKD', 'radio')
-    await press('Export')
+    await pressButton(EXPORT_ACTION)
+    await selectOption('S2a-HKD')
+    await pressButton('Export')
     expect(await screen.findByText('S2a-HKD_2026-Q3_Mais-Corner-Shop.pdf')).toBeOnTheScreen()
   })
 })

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { createMockServices } from '../../testing/mockServices'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton } from '../../testing/screenSteps'
 import { actAsStaff, openTestStore } from '../../testing/testStore'
 
 const FILE = { uri: 'file:///report.pdf', name: 'report.pdf', byteCount: 2000, modifiedAt: 1 }
@@ -13,10 +14,10 @@ function renderWithFile(context) {
 
 test('removes a deleted file from the list', async () => {
   const { device } = await renderWithFile(await openTestStore())
-  fireEvent.press(await screen.findByRole('button', { name: /report\.pdf/ }))
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete file' }))
+  await pressButton(/report\.pdf/)
+  await pressButton('Delete file')
   device.files.listExports.mockResolvedValue([])
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }))
+  await pressButton('Delete')
   expect(await screen.findByText('Files that you export are kept here')).toBeOnTheScreen()
   expect(device.files.deleteExport).toHaveBeenCalledWith(FILE)
 })

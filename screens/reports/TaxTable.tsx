@@ -17,7 +17,9 @@ type TableRow = { kind: 'header' | 'body' | 'total'; label: string; figures: str
 type TableLayout = { columnWidths: number[]; isStacked: boolean; figureScale: number }
 
 const CARD_INSET = 2 * (spacing.lg + spacing.xl)
-const MIN_LABEL_WIDTH = 64
+const MIN_LABEL_WIDTH = 72
+/** The width of the header's small proportional letters, relative to the figures' digits. */
+const HEADER_WIDTH_RATIO = 0.8
 const ROW_TEXT = {
   header: { variant: 'caption', tone: 'secondary' },
   body: { variant: 'body' },
@@ -71,9 +73,10 @@ function TaxpayerHeading({ report: { store } }: { report: Report }) {
 /** Labels move above their figures when they are long or the figures leave too little width. */
 function useTableLayout(rows: TableRow[], hasLongLabels: boolean): TableLayout {
   const { width, fontScale } = useWindowDimensions()
-  const columnWidths = (rows[0]?.figures ?? []).map((_, index) => {
-    const texts = rows.map(({ figures }) => figures[index] ?? '')
-    return estimateColumnWidth(texts, fontScale)
+  const columnWidths = (rows[0]?.figures ?? []).map((header, index) => {
+    const texts = rows.slice(1).map(({ figures }) => figures[index] ?? '')
+    const headerWidth = estimateColumnWidth([header], fontScale) * HEADER_WIDTH_RATIO
+    return Math.max(headerWidth, estimateColumnWidth(texts, fontScale))
   })
   const availableWidth = width - CARD_INSET - columnWidths.length * spacing.sm
   const figuresWidth = sumBy(columnWidths, (columnWidth) => columnWidth)

@@ -5,8 +5,15 @@ import { Button } from '../../components/Button'
 import { describeError } from '../../lib/i18n/describeError'
 import { useDevice } from '../../lib/services'
 import { NoticeScreen } from './NoticeScreen'
+import { SignOutButton } from './SignOutButton'
 
-export default function FailureScreen({ error }: { error: unknown }) {
+type FailureScreenProps = {
+  error: unknown
+  /** For a failure of the user's session or database, which a restart may only repeat. */
+  offersSignOut?: boolean
+}
+
+export default function FailureScreen({ error, offersSignOut }: FailureScreenProps) {
   const { t } = useTranslation()
   const { restartApp } = useDevice()
   return (
@@ -14,7 +21,12 @@ export default function FailureScreen({ error }: { error: unknown }) {
       icon="alert-circle-outline"
       title={t('auth.failure.title')}
       message={`${describeError(t, error)} ${t('auth.failure.message')}`}
-      footer={<Button icon="restart" label={t('auth.failure.restart')} onPress={restartApp} />}
+      footer={
+        <>
+          <Button icon="restart" label={t('auth.failure.restart')} onPress={restartApp} />
+          {offersSignOut && <SignOutButton />}
+        </>
+      }
     />
   )
 }

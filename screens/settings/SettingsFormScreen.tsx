@@ -1,7 +1,7 @@
 // A screen whose form changes some of the store's settings.
 
 import type { ReactNode } from 'react'
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ErrorBanner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -41,7 +41,7 @@ export function SettingsFormScreen<Values extends FieldValues, Output>({
   )
   return (
     <Screen title={title} footer={footer}>
-      {children}
+      <FormProvider {...form}>{children}</FormProvider>
       <DiscardGuard isDirty={isDirty} isSaved={update.isSuccess} />
     </Screen>
   )

@@ -1,15 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { readStore } from '../../lib/database/queries/store'
 import { BackendError } from '../../lib/firebase/backendError'
+import { common } from '../../lib/i18n/en/common'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton, selectOption } from '../../testing/screenSteps'
 import { openTestStore } from '../../testing/testStore'
 
-const press = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1))
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
-
 async function saveAndReadStore(context) {
-  await press('Save')
+  await pressButton('Save')
   await screen.findByRole('heading', { name: 'Home' })
   return context.database.read(readStore)
 }
@@ -22,42 +20,42 @@ test('staff are offered no store settings', async () => {
 
 test('signing out says how many changes are unsynced', async () => {
   await renderScreen(await openTestStore(), 'Settings', { syncStatus: { pendingCount: 3 } })
-  await press('Sign out')
+  await pressButton('Sign out')
   expect(await screen.findByText(/3 changes have not synced yet/)).toBeOnTheScreen()
 })
 
 test('the store cannot be deleted with a wrong name typed', async () => {
   await renderScreen(await openTestStore(), 'Settings')
-  await press('Delete store')
-  await fill('Store name', 'Another shop')
+  await pressButton('Delete store')
+  await enterText('Store name', 'Another shop')
   expect(screen.getByLabelText('Delete store')).toBeDisabled()
 })
 
 test('an invoice prefix is saved in capitals', async () => {
   const context = await openTestStore()
   await renderScreen(context, 'StoreSettings')
-  await fill('Invoice prefix', ' hd ')
+  await enterText('Invoice prefix', ' hd ')
   expect((await saveAndReadStore(context)).invoicePrefix).toBe('HD')
 })
 
 test('going back with an unsaved edit asks before discarding it', async () => {
   await renderScreen(await openTestStore(), 'StoreSettings')
-  await fill('Store name', 'New name')
-  await press('Back')
+  await enterText('Store name', 'New name')
+  await pressButton('Back')
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
 })
 
 test('a rate above 100 shows an inline error', async () => {
   await renderScreen(await openTestStore(), 'TaxSettings')
-  await fill('Goods', '101')
-  await press('Save')
+  await enterText('Goods', '101')
+  await pressButton('Save')
   expect(await screen.findByText('Enter a percentage from 0 to 100')).toBeOnTheScreen()
 })
 
 test('a new tax method is saved for the current year', async () => {
   const context = await openTestStore()
   await renderScreen(context, 'TaxSettings')
-  await press(/Household business/, 'radio')
+  await selectOption(/Household business/)
   expect((await saveAndReadStore(context)).taxYears).toEqual({
     2027: { taxMethod: 'vietnamHousehold', expectsRevenueAboveThreshold: false },
   })
@@ -67,7 +65,7 @@ test('saving one year of prior revenue keeps the other years', async () => {
   const earlier = { '2026-Q4': { goods: 5, food: 0, service: 0 } }
   const context = await openTestStore({ store: { priorRevenue: earlier } })
   await renderScreen(context, 'PriorRevenue', { params: { year: 2027 } })
-  await fill('Services', '7.000.000')
+  await enterText('Services', '7.000.000')
   expect((await saveAndReadStore(context)).priorRevenue).toEqual({
     ...earlier,
     '2027-Q1': { goods: 0, food: 0, service: 7_000_000 },
@@ -77,8 +75,32 @@ test('saving one year of prior revenue keeps the other years', async () => {
 test('inviting staff offline says that there is no connection', async () => {
   const { services } = await renderScreen(await openTestStore(), 'Staff')
   services.backend.account.inviteStaff.mockRejectedValue(new BackendError('unreachable', 'offline'))
-  await press('Invite staff')
-  await fill('E-mail', 'nam@example.com')
-  await press('Invite')
+  await pressButton('Invite staff')
+  await enterText('E-mail', 'nam@example.com')
+  await pressButton('Invite')
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen()
+})
+
+test('an invalid rate that the household method hides leaves the saved rates', async () => {
+  const context = await openTestStore()
+  const { taxRates } = await context.database.read(readStore)
+  await renderScreen(context, 'TaxSettings')
+  await enterText('Goods', '101')
+  await selectOption(/Household business/)
+  expect((await saveAndReadStore(context)).taxRates).toEqual(taxRates)
+})
+
+test('hiding an invalid rate removes the form’s error summary', async () => {
+  await renderScreen(await openTestStore(), 'TaxSettings')
+  await enterText('Goods', '101')
+  await pressButton('Save')
+  const summary = await screen.findByText(common.checkFields)
+  await selectOption(/Household business/)
+  expect(summary).not.toBeOnTheScreen()
+})
+
+test('an Owner is told to delete the store before any attempt to delete the account', async () => {
+  await renderScreen(await openTestStore(), 'Settings')
+  await pressButton('Delete account')
+  expect(await screen.findByText(/Delete your store before/)).toBeOnTheScreen()
 })

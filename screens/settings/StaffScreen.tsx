@@ -2,7 +2,6 @@
 
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Badge } from '../../components/Badge'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { RowCard } from '../../components/Card'
@@ -21,13 +20,8 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
     <ListRow
       icon={isInvited ? 'email-outline' : 'account-outline'}
       title={member.email}
-      subtitle={isInvited ? t('settings.staff.invitedHint') : undefined}
-      trailing={
-        <Badge
-          tone={isInvited ? 'warning' : 'success'}
-          label={t(isInvited ? 'settings.staff.invited' : 'settings.staff.active')}
-        />
-      }
+      subtitle={t(isInvited ? 'settings.staff.invited' : 'settings.staff.active')}
+      hasChevron
       onPress={onPress}
     />
   )

@@ -8,14 +8,14 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
-import { SegmentedField, SelectField } from '../../components/form/ChoiceFields'
+import { SelectField } from '../../components/form/ChoiceFields'
 import { FieldFrame } from '../../components/form/FieldFrame'
 import { FormField } from '../../components/form/FormField'
 import { TextField } from '../../components/form/TextField'
-import { useTaxCategoryOptions } from '../../components/form/useEnumOptions'
 import { storeSettingsSchema } from '../../lib/domain/store'
 import { useStore } from '../../lib/hooks/storeSession'
 import { SettingsFormScreen } from './SettingsFormScreen'
+import { StoreIdentityFields } from './StoreIdentityFields'
 
 const storeDetailsSchema = storeSettingsSchema
   .pick({ name: true, taxId: true, address: true, phone: true, category: true, timeZone: true })
@@ -34,7 +34,6 @@ function listTimeZoneOptions(currentTimeZone: string) {
 export default function StoreSettingsScreen() {
   const { t } = useTranslation()
   const { name, taxId, address, phone, category, timeZone, invoicePrefix, currency } = useStore()
-  const categoryOptions = useTaxCategoryOptions()
   const [timeZoneOptions] = useState(() => listTimeZoneOptions(timeZone))
   const form = useForm({
     resolver: zodResolver(storeDetailsSchema),
@@ -49,36 +48,13 @@ export default function StoreSettingsScreen() {
       toChanges={(details) => details}
     >
       <Card>
-        <FormField control={control} name="name">
-          {(field) => (
-            <TextField {...field} label={t('settings.store.name')} autoCapitalize="words" />
-          )}
-        </FormField>
-        <FormField control={control} name="taxId">
-          {(field) => (
-            <TextField
-              {...field}
-              label={t('settings.store.taxId')}
-              isOptional
-              autoCorrect={false}
-            />
-          )}
-        </FormField>
+        <StoreIdentityFields />
         <FormField control={control} name="address">
           {(field) => <TextField {...field} label={t('settings.store.address')} isOptional />}
         </FormField>
         <FormField control={control} name="phone">
           {(field) => (
             <TextField {...field} label={t('settings.store.phone')} isOptional inputMode="tel" />
-          )}
-        </FormField>
-        <FormField control={control} name="category">
-          {(field) => (
-            <SegmentedField
-              {...field}
-              label={t('settings.store.category')}
-              options={categoryOptions}
-            />
           )}
         </FormField>
       </Card>

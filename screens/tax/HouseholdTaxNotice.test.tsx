@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { renderScreen } from '../../testing/renderScreen'
 import { HOUSEHOLD_FIELDS } from '../../testing/reportFixtures'
+import { pressButton } from '../../testing/screenSteps'
 import { openTestStore } from '../../testing/testStore'
 
 async function renderHome(today, firstQuarterRevenue) {
@@ -19,7 +20,7 @@ test('shows the share of the threshold from 80%', async () => {
 
 test('opens the quarter whose filing is due this month', async () => {
   await renderHome('2027-04-10', 1_200_000_000)
-  fireEvent.press(await screen.findByText('File form 01/CNKD for Q1 2027 by 30 Apr 2027'))
+  await pressButton('File form 01/CNKD for Q1 2027 by 30 Apr 2027')
   expect(await screen.findByLabelText('Tax due for Q1 2027 12,700,000 ₫')).toBeOnTheScreen()
 })
 

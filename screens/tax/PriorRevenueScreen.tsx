@@ -7,9 +7,9 @@ import { Banner } from '../../components/Banner'
 import { Card, Section } from '../../components/Card'
 import { FormField } from '../../components/form/FormField'
 import { MoneyField } from '../../components/form/NumberFields'
-import { getYear } from '../../lib/domain/businessDate'
-import { TAX_CATEGORIES } from '../../lib/domain/fields'
-import { getQuarter } from '../../lib/domain/period'
+import { mapCategories, TAX_CATEGORIES } from '../../lib/domain/fields'
+import { getPriorRevenue, listStartedQuarters } from '../../lib/domain/householdYear'
+import { getPeriodCode, type Period } from '../../lib/domain/period'
 import { useFormatter, useStore } from '../../lib/hooks/storeSession'
 import { useToday } from '../../lib/hooks/useToday'
 import type { ScreenProps } from '../../navigation/paramList'
@@ -19,23 +19,21 @@ import { priorRevenueTextSchema } from './taxForms'
 export default function PriorRevenueScreen({ route }: ScreenProps<'PriorRevenue'>) {
   const { year } = route.params
   const { t } = useTranslation()
-  const { priorRevenue } = useStore()
-  const { formatPlainMoney } = useFormatter()
-  const today = useToday()
-  const quarterIndexes = [0, 1, 2, 3].slice(0, year === getYear(today) ? getQuarter(today) : 4)
-  const getQuarterKey = (index: number) => `${year}-Q${index + 1}`
-  const toText = (amount = 0) => (amount === 0 ? '' : formatPlainMoney(amount))
+  const store = useStore()
+  const { formatPeriod, formatPlainMoney } = useFormatter()
+  const quarters = listStartedQuarters(year, useToday())
+  const formatAmounts = (quarter: Period) => {
+    const amounts = getPriorRevenue(store, quarter)
+    return mapCategories((category) =>
+      amounts[category] === 0 ? '' : formatPlainMoney(amounts[category]),
+    )
+  }
   const form = useForm({
     resolver: zodResolver(priorRevenueTextSchema),
     defaultValues: {
-      quarters: quarterIndexes.map((index) => {
-        const amounts = priorRevenue[getQuarterKey(index)]
-        return {
-          goods: toText(amounts?.goods),
-          food: toText(amounts?.food),
-          service: toText(amounts?.service),
-        }
-      }),
+      quarters: Object.fromEntries(
+        quarters.map((quarter) => [getPeriodCode(quarter), formatAmounts(quarter)]),
+      ),
     },
   })
 
@@ -43,25 +41,17 @@ export default function PriorRevenueScreen({ route }: ScreenProps<'PriorRevenue'
     <SettingsFormScreen
       title={t('settings.priorRevenue.title', { year })}
       form={form}
-      toChanges={({ quarters }) => ({
-        priorRevenue: {
-          ...priorRevenue,
-          ...Object.fromEntries(quarters.map((amounts, index) => [getQuarterKey(index), amounts])),
-        },
-      })}
+      toChanges={(values) => ({ priorRevenue: { ...store.priorRevenue, ...values.quarters } })}
     >
       <Banner message={t('settings.priorRevenue.explanation')} />
-      {quarterIndexes.map((index) => (
-        <Section
-          key={index}
-          title={t('settings.priorRevenue.quarter', { quarter: index + 1, year })}
-        >
+      {quarters.map((quarter) => (
+        <Section key={quarter.from} title={formatPeriod(quarter)}>
           <Card>
             {TAX_CATEGORIES.map((category) => (
               <FormField
                 key={category}
                 control={form.control}
-                name={`quarters.${index}.${category}`}
+                name={`quarters.${getPeriodCode(quarter)}.${category}`}
               >
                 {(field) => (
                   <MoneyField

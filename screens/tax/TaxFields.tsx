@@ -1,6 +1,7 @@
 // The tax fields that Store Setup and Settings share.
 
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
+import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../components/AppText'
@@ -66,15 +67,12 @@ export function ThresholdExpectationField({
   )
 }
 
-export function FieldGroup({
-  title,
-  hint,
-  children,
-}: {
-  title: string
-  hint: string
-  children: ReactNode
-}) {
+type FieldGroupProps = { name: string; title: string; hint: string; children: ReactNode }
+
+/** The fields under `name`, which one tax method shows. Hiding them clears their errors. */
+export function FieldGroup({ name, title, hint, children }: FieldGroupProps) {
+  const { clearErrors } = useFormContext()
+  useEffect(() => () => clearErrors(name), [clearErrors, name])
   return (
     <View style={styles.group}>
       <View style={styles.optionText}>

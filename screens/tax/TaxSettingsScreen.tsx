@@ -3,42 +3,32 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
 import { Card, RowCard, Section } from '../../components/Card'
 import { FormField } from '../../components/form/FormField'
-import { PercentField } from '../../components/form/NumberFields'
 import { ListRow } from '../../components/ListRow'
 import { getYear } from '../../lib/domain/businessDate'
-import { TAX_CATEGORIES } from '../../lib/domain/fields'
-import { getTaxYear, taxMethodSchema } from '../../lib/domain/store'
+import { sumCategories } from '../../lib/domain/categoryAmounts'
+import { mapCategories } from '../../lib/domain/fields'
+import { getPriorRevenue, getYearPeriod } from '../../lib/domain/householdYear'
+import { getTaxYear } from '../../lib/domain/store'
 import { useFormatter, useStore } from '../../lib/hooks/storeSession'
 import { useToday } from '../../lib/hooks/useToday'
 import type { ScreenProps } from '../../navigation/paramList'
 import { SettingsFormScreen } from '../settings/SettingsFormScreen'
-import { FieldGroup, TaxMethodField, ThresholdExpectationField } from './TaxFields'
-import { sumPriorRevenue, taxRatesTextSchema } from './taxForms'
-
-const taxSettingsSchema = z.object({
-  taxMethod: taxMethodSchema,
-  expectsRevenueAboveThreshold: z.boolean(),
-  taxRates: taxRatesTextSchema,
-})
+import { TaxMethodField, ThresholdExpectationField } from './TaxFields'
+import { taxSettingsSchema } from './taxForms'
+import { TaxRateFields } from './TaxRateFields'
 
 export default function TaxSettingsScreen({ navigation }: ScreenProps<'TaxSettings'>) {
   const { t } = useTranslation()
   const store = useStore()
   const { formatMoney, formatNumber } = useFormatter()
   const year = getYear(useToday())
-  const { goods, food, service } = store.taxRates
   const form = useForm({
     resolver: zodResolver(taxSettingsSchema),
     defaultValues: {
       ...getTaxYear(store, year),
-      taxRates: {
-        goods: formatNumber(goods),
-        food: formatNumber(food),
-        service: formatNumber(service),
-      },
+      taxRates: mapCategories((category) => formatNumber(store.taxRates[category])),
     },
   })
   const { control } = form
@@ -49,7 +39,7 @@ export default function TaxSettingsScreen({ navigation }: ScreenProps<'TaxSettin
       title={t('settings.tax.title')}
       form={form}
       toChanges={({ taxRates, ...taxYear }) => ({
-        taxRates,
+        taxRates: taxRates ?? store.taxRates,
         taxYears: { ...store.taxYears, [year]: taxYear },
       })}
     >
@@ -66,13 +56,15 @@ export default function TaxSettingsScreen({ navigation }: ScreenProps<'TaxSettin
         </Card>
       )}
       {isHousehold ? (
-        <Section title={t('settings.priorRevenue.heading')}>
+        <Section title={t('householdTax.priorRevenue')}>
           <RowCard>
             {[year, year - 1].map((listedYear) => (
               <ListRow
                 key={listedYear}
                 title={String(listedYear)}
-                value={formatMoney(sumPriorRevenue(store, listedYear))}
+                value={formatMoney(
+                  sumCategories(getPriorRevenue(store, getYearPeriod(listedYear))),
+                )}
                 hasChevron
                 onPress={() => navigation.navigate('PriorRevenue', { year: listedYear })}
               />
@@ -81,13 +73,7 @@ export default function TaxSettingsScreen({ navigation }: ScreenProps<'TaxSettin
         </Section>
       ) : (
         <Card>
-          <FieldGroup title={t('settings.tax.rates')} hint={t('settings.tax.ratesHint')}>
-            {TAX_CATEGORIES.map((category) => (
-              <FormField key={category} control={control} name={`taxRates.${category}`}>
-                {(field) => <PercentField {...field} label={t(`common.taxCategory.${category}`)} />}
-              </FormField>
-            ))}
-          </FieldGroup>
+          <TaxRateFields hint={t('settings.tax.ratesHint')} />
         </Card>
       )}
     </SettingsFormScreen>

@@ -1,35 +1,29 @@
 // The form schemas of the tax settings, shared with Store Setup.
 
 import { z } from 'zod'
-import { sumBy } from '../../lib/domain/arithmetic'
-import { amountSchema, percentSchema } from '../../lib/domain/fields'
-import type { Store } from '../../lib/domain/store'
+import { amountSchema, percentSchema, taxCategorySchema } from '../../lib/domain/fields'
+import { taxYearSchema } from '../../lib/domain/store'
 import { createOptionalMoneyTextSchema, percentTextSchema } from '../../lib/domain/textFields'
 
-const rateTextSchema = percentTextSchema.pipe(percentSchema)
+export const taxRatesTextSchema = z.record(taxCategorySchema, percentTextSchema.pipe(percentSchema))
 
-export const taxRatesTextSchema = z.object({
-  goods: rateTextSchema,
-  food: rateTextSchema,
-  service: rateTextSchema,
-})
+export type TaxRateTexts = z.input<typeof taxRatesTextSchema>
 
-const priorAmountTextSchema = createOptionalMoneyTextSchema('VND')
+const taxSettingsFieldsSchema = taxYearSchema.extend({ taxRates: taxRatesTextSchema.nullable() })
+
+/** A household business's rates are hidden, so they are not validated and become null. */
+export const taxSettingsSchema = z
+  .transform((values: z.input<typeof taxSettingsFieldsSchema>) => ({
+    ...values,
+    taxRates: values.taxMethod === 'includedInPrice' ? values.taxRates : null,
+  }))
+  .pipe(taxSettingsFieldsSchema)
+
+export const priorAmountTextSchema = createOptionalMoneyTextSchema('VND')
   .transform((amount) => amount ?? 0)
   .pipe(amountSchema)
 
-/** One entry for each quarter, starting with the first. */
+/** The amounts of each quarter, keyed as in the store's `priorRevenue`. */
 export const priorRevenueTextSchema = z.object({
-  quarters: z.array(
-    z.object({
-      goods: priorAmountTextSchema,
-      food: priorAmountTextSchema,
-      service: priorAmountTextSchema,
-    }),
-  ),
+  quarters: z.record(z.string(), z.record(taxCategorySchema, priorAmountTextSchema)),
 })
-
-export function sumPriorRevenue(store: Store, year: number): number {
-  const quarters = Object.entries(store.priorRevenue).filter(([key]) => key.startsWith(`${year}-`))
-  return sumBy(quarters, ([, { goods, food, service }]) => goods + food + service)
-}

@@ -1,5 +1,6 @@
 // The tax tables of an exported report.
 
+import { getPitReductionKind } from '../../domain/householdStatement'
 import { FORM_LINES } from '../../domain/householdTaxRules'
 import { getDeclaration, type Report } from '../../domain/report'
 import { describeTaxRow, listTaxNotes } from '../../i18n/describeTaxSummary'
@@ -49,7 +50,7 @@ export function buildDeclarationTable(report: Report, { t, formatter }: Locale):
     return [row, { cells: [label, line.earlierRevenue, line.earlierVat, null] }]
   })
   if (statement.pitReduction !== 0) {
-    const kind = statement.pitReduction > 0 ? 'pitReduction' : 'pitReductionReversal'
+    const kind = getPitReductionKind(statement)
     rows.push({ cells: [t(`householdTax.rows.${kind}`), null, null, -statement.pitReduction] })
   }
   const totalCells = [t('common.total'), null, statement.totalVat, statement.totalPit]

@@ -16,7 +16,8 @@ export const auth = {
     create: 'Create store',
     currencyHint: 'The currency cannot be changed later.',
     ratesHint: 'Your prices include this tax. Leave 0 if you charge none.',
-    priorRevenueHint: 'It counts towards your tax. You can enter or change it later in Settings.',
+    priorRevenueHint:
+      'It counts towards your tax, under {{category}}. You can change it or split it by category later in Settings.',
   },
   invite: {
     title: 'I work at a shop',

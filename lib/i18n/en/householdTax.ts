@@ -13,7 +13,7 @@ export const householdTax = {
     titleUntil: 'Revenue up to {{date}}',
     ringLabel: 'Revenue against the tax threshold',
     of: 'Threshold {{threshold}}',
-    below: 'No tax is due. Another {{amount}} of revenue this year is still tax-free.',
+    below: 'No tax is due so far. Revenue is {{amount}} below this year’s threshold.',
     endedBelow: 'Revenue stayed within the threshold, so no tax is due.',
     expected: 'You expect to pass the threshold, so you file and pay VAT each quarter.',
     above: 'Revenue is above the threshold, so you file and pay tax each quarter.',

@@ -44,8 +44,6 @@ export const settings = {
   },
   priorRevenue: {
     title: '{{year}} revenue',
-    heading: 'Revenue before Tillbook',
-    quarter: 'Q{{quarter}} {{year}}',
     explanation:
       'Enter only sales that are not in Tillbook. They count towards your tax and get their own row in your books.',
   },
@@ -61,8 +59,7 @@ export const settings = {
     emailHint: 'Their Google account. No message is sent: ask them to sign in to Tillbook with it.',
     needsNetwork: 'Inviting needs an internet connection.',
     active: 'Active',
-    invited: 'Invited',
-    invitedHint: 'Joins at their next sign-in',
+    invited: 'Invited – joins at their next sign-in',
     keep: 'Keep',
     cancelInvite: {
       title: 'Cancel this invite?',

@@ -3,7 +3,7 @@ import type { auth as english } from '../en/auth'
 export const auth: typeof english = {
   signIn: {
     appName: 'Tillbook',
-    tagline: 'Bán hàng trong vài giây.\nSổ sách tự lo.',
+    tagline: 'Bán hàng trong vài giây.\nSổ sách đã có Tillbook lo.',
     benefit: {
       offline: 'Mất mạng vẫn bán được',
       debts: 'Biết ai nợ, nợ bao nhiêu',
@@ -18,18 +18,19 @@ export const auth: typeof english = {
     create: 'Tạo cửa hàng',
     currencyHint: 'Sau này không đổi được loại tiền.',
     ratesHint: 'Giá bán đã gồm thuế này. Không thu thuế thì để 0.',
-    priorRevenueHint: 'Số này được tính vào thuế. Bạn có thể nhập hoặc sửa sau trong Cài đặt.',
+    priorRevenueHint:
+      'Số này được tính thuế theo nhóm {{category}}. Bạn có thể sửa hoặc chia theo nhóm thuế sau trong Cài đặt.',
   },
   invite: {
     title: 'Tôi là nhân viên',
     subtitle: 'Vào cửa hàng nơi bạn làm việc',
-    message: 'Nhờ chủ cửa hàng mở Cài đặt, chọn Nhân viên rồi mời địa chỉ e-mail này:',
+    message: 'Nhờ chủ cửa hàng mở Cài đặt, chọn Nhân viên rồi mời địa chỉ email này:',
     check: 'Kiểm tra lời mời',
     notFound: 'Chưa có lời mời nào cho địa chỉ này.',
   },
   preparing: {
     title: 'Đang chuẩn bị cửa hàng',
-    message: 'Đang tải sản phẩm và khách hàng. Tải xong là bạn bán được ngay.',
+    message: 'Đang tải hàng hóa và khách hàng. Tải xong là bạn bán được ngay.',
     offline: 'Máy này cần có mạng một lần để tải cửa hàng. Hãy kết nối rồi thử lại.',
   },
   removed: {
@@ -50,7 +51,7 @@ export const auth: typeof english = {
     dismiss: 'Tiếp tục',
   },
   failure: {
-    title: 'Tillbook phải dừng lại',
+    title: 'Tillbook gặp sự cố',
     message: 'Mọi thứ bạn đã lưu vẫn còn trên máy.',
     restart: 'Mở lại',
   },

@@ -46,7 +46,7 @@ export const householdTax: typeof english = {
       'Số liệu thuế đã gồm {{amount}} doanh thu trước khi dùng Tillbook. Dòng Còn lại không tính khoản này.',
     exempt: 'Doanh thu cả năm từ {{threshold}} trở xuống không phải nộp thuế GTGT và thuế TNCN.',
     pitBase:
-      'Thuế TNCN tính trên doanh thu còn lại sau khi trừ {{deduction}} mỗi năm, trừ vào ngành có tỷ lệ cao nhất trước.',
+      'Thuế TNCN tính trên doanh thu còn lại sau khi trừ {{deduction}} mỗi năm, trừ vào nhóm có tỷ lệ cao nhất trước.',
     earlierVat:
       'Quy định chưa nói rõ quý vượt ngưỡng có phải nộp thuế GTGT cho các quý trước hay không. Khoản này được tính vào và ghi thành dòng riêng. Bạn nên hỏi lại cơ quan thuế.',
     pitOnProfit:
@@ -63,8 +63,8 @@ export const householdTax: typeof english = {
     aboveThreshold: 'Doanh thu năm nay đã vượt {{threshold}}. Bạn cần khai thuế theo quý.',
   },
   books: {
-    'S1a-HKD': 'Sổ doanh thu kỳ {{period}}, cho hộ chưa phải nộp thuế.',
-    'S2a-HKD': 'Sổ doanh thu và thuế kỳ {{period}}, cho hộ khai thuế theo quý.',
+    'S1a-HKD': 'Sổ doanh thu {{period}}, cho hộ chưa phải nộp thuế.',
+    'S2a-HKD': 'Sổ doanh thu và thuế {{period}}, cho hộ khai thuế theo quý.',
     required: 'Đây là sổ cửa hàng bạn cần ghi.',
     notRequired: 'Kỳ này cửa hàng bạn cần ghi sổ {{book}}.',
   },

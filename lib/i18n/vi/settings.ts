@@ -20,9 +20,9 @@ export const settings: typeof english = {
     phone: 'Số điện thoại',
     category: 'Ngành kinh doanh',
     currency: 'Loại tiền',
-    currencyHint: 'Đã cố định khi tạo cửa hàng.',
-    invoicePrefix: 'Ký hiệu hóa đơn',
-    invoicePrefixHint: 'Đứng đầu số của mỗi hóa đơn mới.',
+    currencyHint: 'Đã chọn khi tạo cửa hàng, không đổi được.',
+    invoicePrefix: 'Tiền tố số hóa đơn',
+    invoicePrefixHint: 'Phần đầu của số hóa đơn, áp dụng cho các đơn mới.',
     timeZone: 'Múi giờ',
     timeZoneHint: 'Quyết định đơn mới được tính vào ngày nào.',
   },
@@ -37,17 +37,15 @@ export const settings: typeof english = {
     },
     includedInPrice: {
       title: 'Giá bán đã gồm thuế',
-      description: 'Bạn đặt thuế suất cho từng ngành. Hóa đơn ghi tiền thuế của mỗi đơn.',
+      description: 'Bạn đặt thuế suất cho từng nhóm thuế. Hóa đơn ghi tiền thuế của mỗi đơn.',
     },
-    expectsAboveThreshold: 'Dự kiến năm {{year}} thu trên 1 tỷ ₫',
+    expectsAboveThreshold: 'Dự kiến doanh thu {{year}} trên 1 tỷ ₫',
     expectsAboveThresholdHint: 'Khi đó bạn khai thuế hằng quý ngay từ quý 1.',
     rates: 'Thuế suất',
     ratesHint: 'Giá bán đã gồm thuế này. Thuế suất mới chỉ áp dụng cho các đơn sau.',
   },
   priorRevenue: {
     title: 'Doanh thu {{year}}',
-    heading: 'Doanh thu trước khi dùng Tillbook',
-    quarter: 'Quý {{quarter}}/{{year}}',
     explanation:
       'Chỉ nhập doanh thu chưa có trong Tillbook. Số này được tính vào thuế và ghi thành dòng riêng trong sổ.',
   },
@@ -59,13 +57,12 @@ export const settings: typeof english = {
     empty: 'Chưa có nhân viên – hãy mời người bán cùng bạn',
     invite: 'Mời nhân viên',
     confirmInvite: 'Mời',
-    email: 'E-mail',
+    email: 'Email',
     emailHint:
       'Tài khoản Google của nhân viên. Ứng dụng không gửi thư: hãy nhắc họ đăng nhập Tillbook bằng tài khoản này.',
     needsNetwork: 'Cần có mạng để mời nhân viên.',
     active: 'Đang làm',
-    invited: 'Đã mời',
-    invitedHint: 'Sẽ vào khi đăng nhập',
+    invited: 'Đã mời – chờ đăng nhập',
     keep: 'Giữ lại',
     cancelInvite: {
       title: 'Hủy lời mời này?',
@@ -98,7 +95,7 @@ export const settings: typeof english = {
     action: 'Xóa cửa hàng',
     title: 'Xóa cửa hàng này?',
     message:
-      'Toàn bộ hóa đơn, sản phẩm, khách hàng và chi phí sẽ bị xóa vĩnh viễn trên mọi máy. Hãy xuất dữ liệu trước nếu còn cần cho thuế.',
+      'Toàn bộ hóa đơn, hàng hóa, khách hàng và chi phí sẽ bị xóa vĩnh viễn trên mọi máy. Hãy xuất dữ liệu trước nếu còn cần để khai thuế.',
     hint: 'Gõ “{{name}}” để xác nhận.',
   },
   deleteAccount: {

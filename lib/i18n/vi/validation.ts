@@ -17,7 +17,7 @@ export const validation: typeof english = {
   reasonRequired: 'Hãy nhập lý do',
   customerRequired: 'Hãy chọn khách để ghi nợ',
   tooManyLines: 'Một đơn có tối đa 1.000 dòng',
-  emailInvalid: 'Nhập địa chỉ e-mail, ví dụ ten@gmail.com',
+  emailInvalid: 'Nhập địa chỉ email, ví dụ ten@gmail.com',
   currencyRequired: 'Hãy chọn loại tiền',
   taxMethodRequired: 'Hãy chọn cách nộp thuế',
   timeZoneInvalid: 'Hãy chọn múi giờ',

@@ -1,0 +1,20 @@
+// Exports a report or a book from a test store, in English.
+
+import { readStore } from '../lib/database/queries/store'
+import { getPeriod } from '../lib/domain/period'
+import { exportDocument } from '../lib/export/exportDocument'
+import { createI18n } from '../lib/i18n/createI18n'
+import { createFormatter } from '../lib/i18n/formatter'
+import { TEST_TODAY } from './factories'
+import { createMockDevice } from './mockServices'
+
+/** `request` overrides the default: the report workbook of the current month. */
+export async function runExport(context, request = {}, onProgress = jest.fn()) {
+  const { files } = createMockDevice()
+  const formatter = createFormatter('en', await context.database.read(readStore))
+  const { name } = await exportDocument(
+    { ...context, files, onProgress, formatter, t: createI18n('en').t },
+    { documentType: 'report', format: 'xlsx', period: getPeriod('month', TEST_TODAY), ...request },
+  )
+  return { name, bytes: files.saveExport.mock.calls[0][1], onProgress }
+}
