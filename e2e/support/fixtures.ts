@@ -39,6 +39,14 @@ type Fixtures = {
   ): Promise<TestDevice>
 }
 
+/**
+ * react-native-web reports a layout from a timer, and FlashList throws there if a search has removed
+ * the row in between. Nothing is affected. The same error during rendering shows the failure screen.
+ */
+function isStaleLayoutError({ message }: Error): boolean {
+  return message === 'index out of bounds, not enough layouts'
+}
+
 export const test = base.extend<ProjectOptions & Fixtures>({
   language: ['en', { option: true }],
   startTime: [null, { option: true }],
@@ -78,7 +86,9 @@ export const test = base.extend<ProjectOptions & Fixtures>({
     })
     await Promise.all(contexts.map((context) => context.close()))
     expect(
-      pageErrors.map((error) => error.stack ?? error.message),
+      pageErrors
+        .filter((error) => !isStaleLayoutError(error))
+        .map((error) => error.stack ?? error.message),
       'uncaught page errors',
     ).toEqual([])
   },
