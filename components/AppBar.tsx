@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
   titles: { flex: 1 },
-  title: { textTransform: 'uppercase' },
+  // Native text clips at its line box, and Vietnamese capitals such as Ẩ need this height.
+  title: { textTransform: 'uppercase', lineHeight: 24 },
 })

@@ -19,7 +19,7 @@ export function EmptyState({ icon, message, action, children }: EmptyStateProps)
   return (
     <View style={styles.container}>
       <IconCircle name={icon} size={64} tone="secondary" surface={colors.track} />
-      <AppText variant="row" align="center">
+      <AppText variant="row" align="center" style={styles.message}>
         {message}
       </AppText>
       {action && <Button variant="outlined" style={styles.action} {...action} />}
@@ -28,14 +28,17 @@ export function EmptyState({ icon, message, action, children }: EmptyStateProps)
   )
 }
 
+/** Stays under the search field, where the keyboard does not cover it. */
 export function NoResultsState({ query, action }: { query: string; action?: ButtonProps }) {
   const { t } = useTranslation()
   return (
-    <EmptyState
-      icon="magnify"
-      message={t('common.noResults', { query: query.trim() })}
-      action={action}
-    />
+    <View>
+      <EmptyState
+        icon="magnify"
+        message={t('common.noResults', { query: query.trim() })}
+        action={action}
+      />
+    </View>
   )
 }
 
@@ -47,5 +50,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xxl,
   },
+  message: { maxWidth: 264 },
   action: { paddingHorizontal: spacing.xl },
 })

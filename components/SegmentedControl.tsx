@@ -66,7 +66,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
   },
   trackOnPage: { backgroundColor: colors.track },
-  touchArea: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
+  touchArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    // Keeps a one-word label from breaking when large text shrinks the segments.
+    minWidth: 48,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 // A bottom sheet. It is open while it is mounted, so its state starts fresh each time.
 
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Animated,
@@ -56,13 +56,15 @@ export function Sheet({ title, onClose, footer, layout = 'form', children }: She
   // A field of the screen underneath must not keep the keyboard. The portal mounts its fields later.
   useLayoutEffect(() => Keyboard.dismiss(), [])
 
+  // Subscribed once, so that the sheet that opened last stays the newest listener.
+  const handleBackPress = useEffectEvent(onClose)
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
+      handleBackPress()
       return true
     })
     return () => subscription.remove()
-  }, [onClose])
+  }, [])
 
   // A tap that is meant to hide the keyboard must not discard what was typed.
   const handleBackdropPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())
@@ -80,7 +82,9 @@ export function Sheet({ title, onClose, footer, layout = 'form', children }: She
         <Animated.View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             layout === 'fill' && styles.fill,

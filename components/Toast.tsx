@@ -1,20 +1,20 @@
-// Short notices that appear above the docked action and disappear by themselves.
+// Short notices that appear over the app bar's title, clear of the dock and the keyboard.
 
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { colors, radius, spacing } from '../lib/theme/tokens'
+import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../lib/theme/tokens'
 import { AppText } from './AppText'
 
 const TOAST_DURATION_MS = 4000
-const DOCK_CLEARANCE = 88
+const APP_BAR_BUTTON_CLEARANCE = spacing.sm + MIN_TOUCH_SIZE
 
 type ShowToast = (message: string) => void
 
 const ToastContext = createContext<ShowToast | null>(null)
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const { bottom } = useSafeAreaInsets()
+  const { top } = useSafeAreaInsets()
   const [toast, setToast] = useState<{ message: string } | null>(null)
   const showToast = useCallback<ShowToast>((message) => setToast({ message }), [])
 
@@ -29,8 +29,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext.Provider value={showToast}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: bottom + DOCK_CLEARANCE }]}>
-          <AppText variant="label" tone="onPrimary">
+        <View role="status" style={[styles.toast, { top: top + spacing.xs }]}>
+          <AppText variant="label" tone="onPrimary" align="center">
             {toast.message}
           </AppText>
         </View>
@@ -48,8 +48,8 @@ export function useShowToast(): ShowToast {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: APP_BAR_BUTTON_CLEARANCE,
+    right: APP_BAR_BUTTON_CLEARANCE,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,

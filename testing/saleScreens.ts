@@ -3,18 +3,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { readStoredCart } from '../lib/database/queries/drafts'
 import { readSalesLogPage } from '../lib/database/queries/salesLog'
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }))
-}
-
-export async function selectOption(name) {
-  await fireEventAsync.press(await screen.findByRole('radio', { name }))
-}
-
-export async function enterText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text)
-}
+import { pressButton } from './screenSteps'
 
 export function findTile(productName) {
   return screen.findByRole('button', { name: new RegExp(`^${productName}, `) })

@@ -28,3 +28,7 @@ configure({ asyncUtilTimeout: 15_000 })
 
 // React Query notifies its observers from a timer, outside the test's own act() calls.
 notifyManager.setNotifyFunction((notify) => act(notify))
+
+// FlashList finishes its layout in an animation frame, also outside those calls.
+const requestFrame = globalThis.requestAnimationFrame
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)))

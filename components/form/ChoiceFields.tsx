@@ -153,7 +153,7 @@ export function SwitchField({ label, hint, value, onChange, disabled }: ChoicePr
         )}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         color={colors.primary}
         value={value}
         disabled={disabled}

@@ -10,7 +10,7 @@ import {
 } from '../database/queries/products'
 import { isCodeLike, moveBestSellersFirst } from '../domain/saleCatalog'
 import { filterBySearchText } from '../domain/searchText'
-import { useActiveProducts } from './catalog'
+import { useActiveProducts, useStockLevels } from './catalog'
 import { useStoreSession } from './storeSession'
 import { useDatabaseQuery } from './useDatabaseQuery'
 import { useIsHistoryComplete } from './useSyncStatus'
@@ -29,16 +29,21 @@ function useBestSellerIds() {
 
 /** The active products, best sellers first. If those cannot be pinned, the order is by name. */
 export function useSaleCatalog() {
-  const { data: items, isError, refetch } = useActiveProducts()
+  const { data: items, isError } = useActiveProducts()
   const { data: bestSellerIds, isPending } = useBestSellerIds()
   return useMemo(
     () => ({
       data: items && !isPending ? moveBestSellersFirst(items, bestSellerIds ?? []) : undefined,
       isError,
-      refetch,
     }),
-    [items, bestSellerIds, isPending, isError, refetch],
+    [items, bestSellerIds, isPending, isError],
   )
+}
+
+/** Undefined during the first download, when a product would wrongly appear to be out of stock. */
+export function useCompleteStockLevels() {
+  const { data: getStock } = useStockLevels()
+  return useIsHistoryComplete() ? getStock : undefined
 }
 
 /** Matches by text, or else by an equivalent barcode, which can differ in its leading zeros. */

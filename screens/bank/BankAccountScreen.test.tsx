@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { readStore } from '../../lib/database/queries/store'
 import { TEST_BANK_ACCOUNT } from '../../testing/invoiceDocuments'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton } from '../../testing/screenSteps'
 import { openTestStore } from '../../testing/testStore'
 
 /** Returns the function that reads the stored account. */
@@ -11,15 +12,11 @@ async function openBankAccount(options = {}) {
   return async () => (await context.database.read(readStore)).bankAccount
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
-
 test('saves the bank and the account number without its spaces', async () => {
   const readAccount = await openBankAccount()
   await pressButton('Bank: Choose a bank')
   await pressButton(/^ACB/)
-  fireEvent.changeText(screen.getByLabelText('Account number'), '257 678 859')
+  await enterText('Account number', '257 678 859')
   await pressButton('Save')
   await screen.findByText('Bank account saved')
   expect(await readAccount()).toEqual({ ...TEST_BANK_ACCOUNT, accountName: '' })

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
+import type * as QrCodeModule from 'react-native-qrcode-svg'
 import { AppText } from '../../components/AppText'
 import type { TransferRequest } from '../../lib/domain/vietQr'
 import { colors } from '../../lib/theme/tokens'
@@ -10,9 +10,16 @@ import { colors } from '../../lib/theme/tokens'
 const CODE_SIZE = 208
 const QUIET_ZONE = 18
 
+/** The library imports a large CSS parser, which is evaluated at the first code and not at start-up. */
+function loadQrCodeModule(): typeof QrCodeModule {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('react-native-qrcode-svg') as typeof QrCodeModule
+}
+
 export function TransferCode({ request }: { request: TransferRequest }) {
   const { t } = useTranslation()
   const { payload, bankName, accountNumber, accountName, memo } = request
+  const { default: QRCode } = loadQrCodeModule()
   return (
     <View style={styles.container}>
       <View accessible role="img" aria-label={t('bankTransfer.codeLabel')}>

@@ -1,12 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { recordPayment } from '../../lib/commands/payments'
 import { readOpenInvoices } from '../../lib/database/queries/customers'
 import { createTestId } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton, selectOption } from '../../testing/screenSteps'
 import { actAsStaff, addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
-
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }))
 
 /** The customer bought for 450,000 on 23 December and for 310,000 today. */
 async function renderDebtor({ store, paidAmount, isStaff, syncStatus } = {}) {
@@ -45,7 +43,7 @@ test('a payment on the customer settles the oldest invoice first', async () => {
   const { readBalances } = await renderDebtor()
 
   await pressButton('Record payment')
-  await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '500000')
+  await enterText('Amount', '500000')
   await pressButton('Save')
 
   await screen.findByText('260,000 ₫')
@@ -58,7 +56,7 @@ test('the payment sheet shows the transfer code for a transfer', async () => {
   await pressButton('Record payment')
   await pressButton('Full balance')
 
-  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Transfer' }))
+  await selectOption('Transfer')
 
   expect(await screen.findByText('Scan to pay by bank transfer')).toBeOnTheScreen()
 })
@@ -99,7 +97,7 @@ test('an opening balance can be added later', async () => {
   await renderDebtor()
 
   await pressButton(/Add opening balance/)
-  await fireEventAsync.changeText(await screen.findByLabelText('Amount'), '40000')
+  await enterText('Amount', '40000')
   await pressButton('Save')
 
   expect(await screen.findByText('800,000 ₫')).toBeOnTheScreen()

@@ -1,18 +1,16 @@
-import { fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { readCustomers } from '../../lib/database/queries/customers'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton, selectOption } from '../../testing/screenSteps'
 import { addProduct, openTestStore } from '../../testing/testStore'
-
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }))
 
 async function startNewCustomer(searchQuery) {
   const context = await openTestStore()
   await addProduct(context)
   await renderScreen(context, 'NewSale')
   await pressButton(/^Bánh mì thịt/)
-  await fireEventAsync.press(await screen.findByRole('radio', { name: 'On credit' }))
-  await fireEventAsync.changeText(await screen.findByLabelText('Search name or phone'), searchQuery)
+  await selectOption('On credit')
+  await enterText('Search name or phone', searchQuery)
   await pressButton('New customer')
   return context
 }

@@ -1,14 +1,10 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { readCustomers } from '../../lib/database/queries/customers'
 import { readDaySummary } from '../../lib/database/queries/summaries'
 import { TEST_TODAY } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton, pressButtonTwice } from '../../testing/screenSteps'
 import { addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
-
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }))
-const typeText = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text)
 
 async function renderTwoDebtors() {
   const context = await openTestStore()
@@ -43,7 +39,7 @@ describe('the list', () => {
   test.each(['co lan', '0912345678'])('is searched by "%s"', async (query) => {
     await renderTwoDebtors()
 
-    await typeText('Search name or phone', query)
+    await enterText('Search name or phone', query)
 
     expect(screen.getByText('Cô Lan')).toBeOnTheScreen()
     expect(screen.queryByText('Anh Tuấn')).toBeNull()
@@ -62,8 +58,8 @@ describe('adding a customer', () => {
   test('an opening balance is owed and is not revenue', async () => {
     const { database } = await renderNewCustomerForm()
 
-    await typeText('Name', 'Chị Hoa')
-    await typeText('Opening balance', '250.000')
+    await enterText('Name', 'Chị Hoa')
+    await enterText('Opening balance', '250.000')
     await pressButton('Save')
 
     expect(await screen.findByText('250,000 ₫')).toBeOnTheScreen()
@@ -72,12 +68,10 @@ describe('adding a customer', () => {
 
   test('Save tapped twice adds one customer with one debt', async () => {
     const { database } = await renderNewCustomerForm()
-    await typeText('Name', 'Chị Hoa')
-    await typeText('Opening balance', '250000')
+    await enterText('Name', 'Chị Hoa')
+    await enterText('Opening balance', '250000')
 
-    const saveButton = screen.getByRole('button', { name: 'Save' })
-    fireEvent.press(saveButton)
-    fireEvent.press(saveButton)
+    await pressButtonTwice('Save')
 
     await screen.findByText('Chị Hoa added')
     expect(await database.read(readCustomers)).toMatchObject([{ balanceDue: 250_000 }])
@@ -87,14 +81,14 @@ describe('adding a customer', () => {
     await renderTwoDebtors()
     await pressButton('Add customer')
 
-    await typeText('Name', 'co lan ')
+    await enterText('Name', 'co lan ')
 
     expect(await screen.findByText('You already have a customer with this name')).toBeOnTheScreen()
   })
 
   test('asks before typed text is discarded', async () => {
     await renderNewCustomerForm()
-    await typeText('Name', 'Chị Hoa')
+    await enterText('Name', 'Chị Hoa')
 
     await pressButton('Back')
 
@@ -108,7 +102,7 @@ describe('editing a customer', () => {
     await pressButton(/Anh Tuấn/)
     await pressButton('Edit')
 
-    await typeText('Name', 'Chú Tuấn')
+    await enterText('Name', 'Chú Tuấn')
     await pressButton('Save')
 
     expect(await screen.findByRole('heading', { name: 'Chú Tuấn' })).toBeOnTheScreen()

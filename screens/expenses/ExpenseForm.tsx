@@ -30,7 +30,6 @@ import { createMoneyTextSchema } from '../../lib/domain/textFields'
 import { useFormatter, useStoreSession } from '../../lib/hooks/storeSession'
 import { useCommand, useNewRecordId } from '../../lib/hooks/useCommand'
 import { useToday } from '../../lib/hooks/useToday'
-import { EXPENSE_ICONS } from './expenseIcons'
 
 type CategoryFieldProps = {
   value: ExpenseCategory
@@ -46,7 +45,6 @@ function CategoryField({ value, onChange, disabled }: CategoryFieldProps) {
         {(disabled ? [value] : EXPENSE_CATEGORIES).map((category) => (
           <Chip
             key={category}
-            icon={EXPENSE_ICONS[category]}
             label={t(`common.expenseCategory.${category}`)}
             isSelected={category === value}
             onPress={() => onChange(category)}

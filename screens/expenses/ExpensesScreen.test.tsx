@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { saveExpense } from '../../lib/commands/expenses'
 import { buildExpenseInput } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton } from '../../testing/screenSteps'
 import { actAsStaff, openTestStore } from '../../testing/testStore'
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
 
 async function openStoreWithRent() {
   const context = await openTestStore()
@@ -14,17 +13,17 @@ async function openStoreWithRent() {
 
 test('an edited amount shows in the totals of the month', async () => {
   await renderScreen(await openStoreWithRent(), 'Expenses')
-  await press(/Rent/)
-  fireEvent.changeText(await screen.findByLabelText('Amount'), '650.000')
-  await press('Save')
+  await pressButton(/Rent/)
+  await enterText('Amount', '650.000')
+  await pressButton('Save')
   expect(await screen.findByLabelText('Rent 650,000')).toBeOnTheScreen()
 })
 
 test('a deleted expense leaves the list', async () => {
   await renderScreen(await openStoreWithRent(), 'Expenses')
-  await press(/Rent/)
-  await press('Delete expense')
-  await press('Delete')
+  await pressButton(/Rent/)
+  await pressButton('Delete expense')
+  await pressButton('Delete')
   expect(await screen.findByText(/No expenses this month/)).toBeOnTheScreen()
 })
 
@@ -34,8 +33,8 @@ test.each([
   ['11.5', /Enter an amount in digits/],
 ])('the amount %j shows an inline error', async (text, message) => {
   await renderScreen(await openTestStore(), 'ExpenseEdit')
-  fireEvent.changeText(await screen.findByLabelText('Amount'), text)
-  await press('Save')
+  await enterText('Amount', text)
+  await pressButton('Save')
   expect(await screen.findByText(message)).toBeOnTheScreen()
 })
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { Icon } from '../../components/Icon'
 import { Touchable } from '../../components/Touchable'
+import { useIsShortWindow } from '../../components/useIsShortWindow'
 import { colors, radius, spacing } from '../../lib/theme/tokens'
 
 const DESTINATIONS = [
@@ -20,10 +21,15 @@ const DESTINATIONS = [
 export function DestinationGrid() {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const isShortWindow = useIsShortWindow()
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isShortWindow && styles.compactGrid]}>
       {DESTINATIONS.map(({ screen, icon }) => (
-        <Touchable key={screen} onPress={() => navigate(screen)} style={styles.tile}>
+        <Touchable
+          key={screen}
+          onPress={() => navigate(screen)}
+          style={[styles.tile, isShortWindow && styles.compactTile]}
+        >
           <Icon name={icon} size={26} />
           <AppText variant="label" align="center">
             {t(`home.destination.${screen}`)}
@@ -39,7 +45,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '28%',
-    minHeight: 96,
+    minHeight: 104,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
@@ -49,4 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  compactGrid: { gap: spacing.sm },
+  compactTile: { minHeight: 72, gap: spacing.xs },
 })

@@ -21,7 +21,7 @@ export function CashReceived({ total }: { total: number }) {
     <View>
       <View style={styles.heading}>
         <AppText tone="secondary">{t('invoices.cash.received')}</AppText>
-        <AppText variant="title" isNumeric aria-live="polite">
+        <AppText variant="title" isNumeric accessibilityLiveRegion="polite">
           {t('invoices.cash.change', { amount: formatMoney(receivedAmount - total) })}
         </AppText>
       </View>

@@ -15,12 +15,13 @@ import type { ScreenProps } from '../../navigation/paramList'
 import { TransferQr } from '../bank/TransferQr'
 import { PaymentSheet } from '../customers/payments/PaymentSheet'
 import { RefundSheet } from '../customers/payments/RefundSheet'
-import { InvoiceDocumentActions } from '../printer/InvoiceDocumentActions'
+import { PrintButton } from '../printer/PrintButton'
 import { CashReceived } from './CashReceived'
 import { InvoiceCard } from './InvoiceCard'
 import { InvoiceCustomerCard } from './InvoiceCustomerCard'
 import { InvoiceMenu } from './InvoiceMenu'
 import { InvoicePayments } from './InvoicePayments'
+import { SharePdfButton } from './SharePdfButton'
 
 type Settlement = 'payment' | 'refund'
 
@@ -71,24 +72,27 @@ function InvoiceDetail({ view, onNextSale }: { view: InvoiceView; onNextSale?: (
   const isTakingMoney = isJustCompleted && view.status !== 'void' && invoice.total > 0
   const settlement = getSettlement(view, hasOwnerRole)
 
-  const footer = (isJustCompleted || settlement) && (
+  const printButton = <PrintButton view={view} isJustCompleted={isJustCompleted} />
+  const settlementButton = settlement && (
+    <Button
+      flex={1}
+      variant={isJustCompleted ? 'outlined' : 'primary'}
+      label={t(`customers.${settlement}.record`)}
+      disabled={!isHistoryComplete}
+      onPress={() => setOpenSheet(settlement)}
+    />
+  )
+  // Right after a sale Print is docked, so that it needs no scrolling while the customer waits.
+  const footer = isJustCompleted ? (
     <>
       {isTakingMoney && invoice.paymentMethod === 'cash' && <CashReceived total={invoice.total} />}
       <ButtonRow>
-        {settlement && (
-          <Button
-            flex={1}
-            variant={isJustCompleted ? 'outlined' : 'primary'}
-            label={t(`customers.${settlement}.record`)}
-            disabled={!isHistoryComplete}
-            onPress={() => setOpenSheet(settlement)}
-          />
-        )}
-        {onNextSale && (
-          <Button flex={1} icon="plus" label={t('invoices.detail.nextSale')} onPress={onNextSale} />
-        )}
+        {printButton}
+        <Button flex={2} icon="plus" label={t('invoices.detail.nextSale')} onPress={onNextSale} />
       </ButtonRow>
     </>
+  ) : (
+    settlementButton && <ButtonRow>{settlementButton}</ButtonRow>
   )
 
   return (
@@ -102,7 +106,10 @@ function InvoiceDetail({ view, onNextSale }: { view: InvoiceView; onNextSale?: (
       {isTakingMoney && <TransferQr amount={getTransferAmount(view)} memo={invoice.number} />}
       <InvoiceCard view={view} />
       <InvoiceCustomerCard view={view} />
-      <InvoiceDocumentActions view={view} isJustCompleted={isJustCompleted} />
+      <ButtonRow>
+        {isJustCompleted ? settlementButton : printButton}
+        <SharePdfButton view={view} />
+      </ButtonRow>
       <InvoicePayments view={view} />
       {openSheet === 'payment' && (
         <PaymentSheet

@@ -75,10 +75,13 @@ export function InvoiceLines({ lines }: { lines: InvoiceLine[] }) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, gap: 2 },
+  // A long amount moves to its own line and leaves the name the full width.
+  texts: { flexGrow: 1, flexBasis: '55%', gap: 2 },
 })

@@ -2,7 +2,7 @@
 
 import { FlashList } from '@shopify/flash-list'
 import { useMemo, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { CardSegment } from '../../components/Card'
 import { LoadingState, QueryContent } from '../../components/QueryContent'
 import { listContentStyle } from '../../components/ScreenFrame'
@@ -65,6 +65,14 @@ export function InvoiceList({ filter, header, emptyState }: InvoiceListProps) {
       </View>
     )
 
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[listContentStyle, styles.empty]}>
+        {header}
+        <QueryContent query={log}>{() => emptyState}</QueryContent>
+      </ScrollView>
+    )
+  }
   return (
     <FlashList
       data={items}
@@ -72,7 +80,6 @@ export function InvoiceList({ filter, header, emptyState }: InvoiceListProps) {
       keyExtractor={(item) => (item.type === 'day' ? item.date : item.view.invoice.id)}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      ListEmptyComponent={<QueryContent query={log}>{() => emptyState}</QueryContent>}
       ListFooterComponent={log.isFetchingNextPage ? <LoadingState /> : null}
       onEndReached={() => log.hasNextPage && log.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
@@ -83,5 +90,6 @@ export function InvoiceList({ filter, header, emptyState }: InvoiceListProps) {
 }
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   dayEnd: { paddingBottom: spacing.md },
 })

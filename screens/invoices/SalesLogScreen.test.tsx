@@ -1,21 +1,14 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { addOpeningBalance } from '../../lib/commands/customers'
 import { completeSale, voidInvoice } from '../../lib/commands/sales'
 import { buildCart, buildSaleLine, createTestId, TEST_TODAY } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pickDate, pressButton } from '../../testing/screenSteps'
 import { addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
-
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }))
 
 function sellItem(context, nameSnapshot, { businessDate, ...cart } = {}) {
   const lines = [buildSaleLine({ nameSnapshot, unitPrice: 10_000 })]
   return completeSale(context, { cart: buildCart({ lines, ...cart }), businessDate })
-}
-
-async function pickDate(device, fieldName, date) {
-  await pressButton(fieldName)
-  act(() => device.DatePicker.mock.lastCall[0].onPick(date))
 }
 
 test('a store without sales is invited to start one', async () => {
@@ -126,7 +119,7 @@ test('an invoice is found by the last digits of its number', async () => {
   await renderScreen(context, 'SalesLog')
 
   await pressButton('Find by number')
-  await fireEventAsync.changeText(screen.getByLabelText('Invoice number'), '2')
+  await enterText('Invoice number', '2')
 
   expect(await screen.findByText('Rice')).toBeOnTheScreen()
   expect(screen.queryByText('Tea')).toBeNull()
@@ -136,7 +129,7 @@ test('an unknown number has no results', async () => {
   await renderScreen(await openTestStore(), 'SalesLog')
 
   await pressButton('Find by number')
-  await fireEventAsync.changeText(screen.getByLabelText('Invoice number'), '482')
+  await enterText('Invoice number', '482')
 
   expect(await screen.findByText('Nothing matches “482”')).toBeOnTheScreen()
 })

@@ -5,6 +5,7 @@ import { SCAN_DURATION_MS } from '../../lib/hooks/usePrinterScan'
 import { createMockConnection } from '../../testing/mockPrinter'
 import { printOnPaper } from '../../testing/printedPaper'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton, selectOption } from '../../testing/screenSteps'
 import { openTestStore } from '../../testing/testStore'
 
 const printer = { deviceId: 'printer', name: 'PT-210' }
@@ -17,10 +18,6 @@ async function openSettings(settings = {}) {
     printers: device.printers,
     readSettings: () => context.database.read(readPrinterSettings),
   }
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }))
 }
 
 /** Returns the scan's callbacks and its stop function. */
@@ -81,7 +78,7 @@ test('prints the test page at the chosen width', async () => {
   const { printers } = await openSettings({ printer })
   const connection = createMockConnection()
   printers.connect.mockResolvedValue(connection)
-  await fireEventAsync.press(await screen.findByRole('radio', { name: '80 mm' }))
+  await selectOption('80 mm')
   await pressButton('Print test page')
   await screen.findByText('Sent to the printer')
   expect(printOnPaper(connection.chunks).width).toBe(576)

@@ -9,7 +9,6 @@ import { Icon } from '../../components/Icon'
 import { Touchable } from '../../components/Touchable'
 import type { Cart } from '../../lib/domain/cart'
 import { useDraft } from '../../lib/hooks/drafts'
-import { useFormatter } from '../../lib/hooks/storeSession'
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../lib/theme/tokens'
 import { useDescribeItemCount } from './useDescribeItemCount'
 
@@ -17,7 +16,7 @@ const MIN_SWIPE_DISTANCE = 12
 
 type CartHeaderProps = {
   cart: Cart
-  hiddenLineCount: number
+  hasHiddenLines: boolean
   isExpanded: boolean
   onExpandedChange: (isExpanded: boolean) => void
   onClear: () => void
@@ -25,13 +24,12 @@ type CartHeaderProps = {
 
 export function CartHeader({
   cart,
-  hiddenLineCount,
+  hasHiddenLines,
   isExpanded,
   onExpandedChange,
   onClear,
 }: CartHeaderProps) {
   const { t } = useTranslation()
-  const { formatNumber } = useFormatter()
   const describeItemCount = useDescribeItemCount()
   const draftLabel = useDraft(cart.draftId)?.label
   const swipe = useMemo(
@@ -54,14 +52,7 @@ export function CartHeader({
         <AppText variant="labelStrong" numberOfLines={1} style={styles.title}>
           {[draftLabel, describeItemCount(cart.lines)].filter(Boolean).join(' · ')}
         </AppText>
-        {hiddenLineCount > 0 && (
-          <AppText tone="secondary">
-            {t('sales.cart.hiddenLines', {
-              count: hiddenLineCount,
-              formattedCount: formatNumber(hiddenLineCount),
-            })}
-          </AppText>
-        )}
+        {hasHiddenLines && <AppText tone="secondary">{t('sales.cart.showAll')}</AppText>}
         <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={20} tone="secondary" />
       </Touchable>
       <IconButton

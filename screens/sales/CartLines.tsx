@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { stepLineQuantity, sumQuantitiesByProduct } from '../../lib/domain/cartEdits'
 import type { SaleLine } from '../../lib/domain/invoice'
 import type { EditCart } from '../../lib/hooks/cart'
-import { useStockLevels } from '../../lib/hooks/catalog'
+import { useCompleteStockLevels } from '../../lib/hooks/saleCatalog'
 import { useDevice } from '../../lib/services'
 import { CartLineRow } from './CartLineRow'
 
@@ -20,7 +20,7 @@ type CartLinesProps = {
 
 export function CartLines({ lines, visibleRange, editCart, onEditLine }: CartLinesProps) {
   const { haptics } = useDevice()
-  const { data: getStock } = useStockLevels()
+  const getStock = useCompleteStockLevels()
   const cartQuantities = useMemo(() => sumQuantitiesByProduct(lines), [lines])
   const stepQuantity = useCallback(
     (lineIndex: number, unitCount: number) => {

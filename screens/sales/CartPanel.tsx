@@ -2,8 +2,9 @@
 
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ConfirmSheet } from '../../components/ConfirmSheet'
+import { useIsShortWindow } from '../../components/useIsShortWindow'
 import type { Cart } from '../../lib/domain/cart'
 import { findMergeableLine } from '../../lib/domain/cartEdits'
 import type { CartEditor } from '../../lib/hooks/cart'
@@ -11,11 +12,10 @@ import { colors, radius, spacing } from '../../lib/theme/tokens'
 import { CartHeader } from './CartHeader'
 import { CartLines } from './CartLines'
 import { CartTotals } from './CartTotals'
+import { CompactCartTotals } from './CompactCartTotals'
 import { DiscountSheet } from './DiscountSheet'
 import { LineSheet } from './LineSheet'
 import type { AddedUnit } from './useProductEntry'
-
-const MIN_WINDOW_HEIGHT_FOR_TWO_LINES = 720
 
 type CartPanelProps = {
   editor: CartEditor
@@ -24,9 +24,7 @@ type CartPanelProps = {
   isHidden: boolean
 }
 
-function useCollapsedRange(cart: Cart, lastAdded: AddedUnit | null) {
-  const { height, fontScale } = useWindowDimensions()
-  const lineCount = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_TWO_LINES ? 2 : 1
+function getCollapsedRange(cart: Cart, lastAdded: AddedUnit | null, lineCount: number) {
   const addedIndex = lastAdded
     ? findMergeableLine(cart, lastAdded.product.id, lastAdded.unitPrice)
     : -1
@@ -42,7 +40,9 @@ export function CartPanel({ editor, lastAdded, isHidden }: CartPanelProps) {
   const [editedLineIndex, setEditedLineIndex] = useState<number | null>(null)
   const [openSheet, setOpenSheet] = useState<'discount' | 'clear' | null>(null)
   const closeSheet = () => setOpenSheet(null)
-  const range = useCollapsedRange(cart, lastAdded)
+  const isShortWindow = useIsShortWindow()
+  const range = getCollapsedRange(cart, lastAdded, isShortWindow ? 1 : 2)
+  const Totals = isShortWindow && !isExpanded ? CompactCartTotals : CartTotals
   const editedLine = editedLineIndex === null ? undefined : cart.lines[editedLineIndex]
 
   return (
@@ -54,7 +54,7 @@ export function CartPanel({ editor, lastAdded, isHidden }: CartPanelProps) {
       >
         <CartHeader
           cart={cart}
-          hiddenLineCount={isExpanded ? 0 : cart.lines.length - (range.end - range.start)}
+          hasHiddenLines={!isExpanded && cart.lines.length > range.end - range.start}
           isExpanded={isExpanded}
           onExpandedChange={setIsExpanded}
           onClear={() => setOpenSheet('clear')}
@@ -65,7 +65,7 @@ export function CartPanel({ editor, lastAdded, isHidden }: CartPanelProps) {
           editCart={editCart}
           onEditLine={setEditedLineIndex}
         />
-        <CartTotals cart={cart} onEditDiscount={() => setOpenSheet('discount')} />
+        <Totals cart={cart} onEditDiscount={() => setOpenSheet('discount')} />
       </View>
       {editedLine && editedLineIndex !== null && (
         <LineSheet

@@ -1,52 +1,41 @@
-// The cart's subtotal, discount, included tax and total.
+// The cart's subtotal, discount, included tax and total, one row each.
 
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AmountRow, TotalRow } from '../../components/AmountRow'
 import { AppText } from '../../components/AppText'
 import { Icon } from '../../components/Icon'
 import { Touchable } from '../../components/Touchable'
-import { calculateDiscountAmount, type Cart } from '../../lib/domain/cart'
-import { useCartTotals } from '../../lib/hooks/cart'
-import { useFormatter } from '../../lib/hooks/storeSession'
+import type { Cart } from '../../lib/domain/cart'
 import { MIN_TOUCH_SIZE, spacing, textStyles } from '../../lib/theme/tokens'
+import { useCartFigures } from './useCartFigures'
 
-export function CartTotals({ cart, onEditDiscount }: { cart: Cart; onEditDiscount: () => void }) {
-  const { t } = useTranslation()
-  const { formatMoney, formatPlainMoney, formatPercent } = useFormatter()
-  const { subtotal, taxTotal, total, isTaxIncluded } = useCartTotals(cart)
-  const discountAmount = calculateDiscountAmount(cart.discount, subtotal)
-  const isDiscountInvalid = discountAmount > subtotal
-  const discountLabel =
-    cart.discount.type === 'percent' && cart.discount.value > 0
-      ? t('sales.discount.withPercent', { percent: formatPercent(cart.discount.value) })
-      : t('sales.discount.title')
-  const discountText = formatPlainMoney(-discountAmount)
+export type CartTotalsProps = { cart: Cart; onEditDiscount: () => void }
+
+export function CartTotals({ cart, onEditDiscount }: CartTotalsProps) {
+  const { subtotal, discount, tax, total } = useCartFigures(cart)
   return (
     <View style={styles.totals}>
-      <AmountRow label={t('sales.cart.subtotal')} value={formatPlainMoney(subtotal)} />
+      <AmountRow {...subtotal} />
       <Touchable
-        aria-label={`${discountLabel} ${discountText}`}
+        aria-label={`${discount.label} ${discount.value}`}
         onPress={() => onEditDiscount()}
         style={styles.discount}
       >
-        <AppText tone="secondary">{discountLabel}</AppText>
+        <AppText tone="secondary">{discount.label}</AppText>
         <Icon name="pencil-outline" size={16} />
         <AppText
           variant="labelStrong"
-          tone={isDiscountInvalid ? 'error' : 'primary'}
+          tone={discount.tone}
           align="right"
           isNumeric
           style={styles.discountAmount}
         >
-          {discountText}
+          {discount.value}
         </AppText>
       </Touchable>
       <View style={styles.passThrough}>
-        {isTaxIncluded && (
-          <AmountRow label={t('sales.cart.taxIncluded')} value={formatPlainMoney(taxTotal)} />
-        )}
-        <TotalRow label={t('common.total')} value={formatMoney(total)} hasRule={false} />
+        {tax && <AmountRow {...tax} />}
+        <TotalRow {...total} hasRule={false} />
       </View>
     </View>
   )

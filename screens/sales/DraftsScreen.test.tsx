@@ -3,12 +3,8 @@ import { saveDraft, storeCart } from '../../lib/commands/drafts'
 import { readDrafts } from '../../lib/database/queries/drafts'
 import { buildCart, buildSaleLine } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
-import {
-  completeSaleOnScreen,
-  enterText,
-  findCartTotal,
-  pressButton,
-} from '../../testing/saleScreens'
+import { completeSaleOnScreen, findCartTotal } from '../../testing/saleScreens'
+import { enterText, pressButton } from '../../testing/screenSteps'
 import { actAsStaff, openTestStore } from '../../testing/testStore'
 
 function addDraft(context, label) {
@@ -33,7 +29,7 @@ async function chooseDraft(currentCart) {
   return context
 }
 
-it('saves the cart under its label and empties the cart', async () => {
+test('saves the cart under its label and empties the cart', async () => {
   const context = await openTestStore()
   await storeCart(context, buildCart())
   await renderScreen(context, 'NewSale')
@@ -44,14 +40,14 @@ it('saves the cart under its label and empties the cart', async () => {
   expect(await readDraftLabels(context)).toEqual(['Table 4'])
 })
 
-it('deletes a resumed draft when its sale is completed', async () => {
+test('deletes a resumed draft when its sale is completed', async () => {
   const context = await chooseDraft()
   await findCartTotal('70,000')
   await completeSaleOnScreen(context)
   expect(await readDraftLabels(context)).toEqual([])
 })
 
-it('updates a resumed draft when it is saved again', async () => {
+test('updates a resumed draft when it is saved again', async () => {
   const context = await chooseDraft()
   await findCartTotal('70,000')
   await pressButton('Save draft')
@@ -61,7 +57,7 @@ it('updates a resumed draft when it is saved again', async () => {
 })
 
 describe('resuming a draft while the cart holds another sale', () => {
-  it('can save that sale as a draft', async () => {
+  test('can save that sale as a draft', async () => {
     const context = await chooseDraft(buildCart())
     await enterText('Label', 'Table 5')
     await pressButton('Save it as a draft')
@@ -69,21 +65,21 @@ describe('resuming a draft while the cart holds another sale', () => {
     expect((await readDraftLabels(context)).sort()).toEqual(['Table 4', 'Table 5'])
   })
 
-  it('can discard that sale', async () => {
+  test('can discard that sale', async () => {
     const context = await chooseDraft(buildCart())
     await pressButton('Discard it')
     await findCartTotal('70,000')
     expect(await readDraftLabels(context)).toEqual(['Table 4'])
   })
 
-  it('keeps that sale when the question is closed', async () => {
+  test('keeps that sale when the question is closed', async () => {
     await chooseDraft(buildCart())
     await pressButton('Close')
     expect(await findCartTotal('22,000')).toBeOnTheScreen()
   })
 })
 
-it('finds a draft by its label without accents', async () => {
+test('finds a draft by its label without accents', async () => {
   const context = await openTestStore()
   await addDraft(context, 'Bàn 4')
   await addDraft(context, 'Cô Lan')
@@ -93,7 +89,7 @@ it('finds a draft by its label without accents', async () => {
   expect(screen.queryByText('Bàn 4')).toBeNull()
 })
 
-it('shows the empty state after the last draft is discarded', async () => {
+test('shows the empty state after the last draft is discarded', async () => {
   const context = await openTestStore()
   await addDraft(context, 'Table 4')
   await renderScreen(context, 'Drafts')
@@ -102,7 +98,7 @@ it('shows the empty state after the last draft is discarded', async () => {
   expect(await screen.findByText(/^No drafts/)).toBeOnTheScreen()
 })
 
-it('offers no action on the draft of another member', async () => {
+test('offers no action on the draft of another member', async () => {
   const context = await openTestStore()
   await addDraft(actAsStaff(context), 'Table 4')
   await renderScreen(context, 'Drafts')

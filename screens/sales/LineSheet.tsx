@@ -1,14 +1,16 @@
 // Edits the quantity, price and note of one cart line, or removes the line.
 
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useEffect, useRef } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 import { ErrorBanner } from '../../components/Banner'
 import { Button, ButtonRow } from '../../components/Button'
 import { FieldRow } from '../../components/form/FieldFrame'
 import { FormField } from '../../components/form/FormField'
 import { MoneyField, QuantityField } from '../../components/form/NumberFields'
-import { TextField } from '../../components/form/TextField'
+import { TextField, type TextFieldProps } from '../../components/form/TextField'
 import { Sheet } from '../../components/Sheet'
 import { removeLine, updateLine } from '../../lib/domain/cartEdits'
 import type { SaleLine } from '../../lib/domain/invoice'
@@ -17,6 +19,13 @@ import type { CartEditor } from '../../lib/hooks/cart'
 import { useFormatter } from '../../lib/hooks/storeSession'
 
 type LineSheetProps = { line: SaleLine; lineIndex: number; editor: CartEditor; onClose: () => void }
+
+/** Calls `focus`, because iOS ignores `selectTextOnFocus` for a field that has `autoFocus`. */
+function FocusedQuantityField(fieldProps: TextFieldProps) {
+  const input = useRef<TextInput>(null)
+  useEffect(() => input.current?.focus(), [])
+  return <QuantityField {...fieldProps} ref={input} />
+}
 
 export function LineSheet({ line, lineIndex, editor, onClose }: LineSheetProps) {
   const { t } = useTranslation()
@@ -54,7 +63,11 @@ export function LineSheet({ line, lineIndex, editor, onClose }: LineSheetProps) 
         left={
           <FormField control={control} name="qtyThousandths">
             {(field) => (
-              <QuantityField {...field} label={t('sales.line.quantity')} suffix={line.unit} />
+              <FocusedQuantityField
+                {...field}
+                label={t('sales.line.quantity')}
+                suffix={line.unit}
+              />
             )}
           </FormField>
         }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { storeCart } from '../../lib/commands/drafts'
 import { completeSale } from '../../lib/commands/sales'
@@ -8,15 +8,13 @@ import { createMemoryStorage } from '../../testing/memoryStorage'
 import { renderScreen } from '../../testing/renderScreen'
 import {
   completeSaleOnScreen,
-  enterText,
   findCartTotal,
   findTile,
-  pressButton,
   pressTile,
   readCart,
   readSales,
-  selectOption,
 } from '../../testing/saleScreens'
+import { enterText, pressButton, pressButtonTwice, selectOption } from '../../testing/screenSteps'
 import { addCustomer, addProduct, openTestStore } from '../../testing/testStore'
 
 /** Opens New Sale with one Tea at 22,000 in the cart. */
@@ -37,24 +35,24 @@ async function applyDiscount(fieldLabel, text) {
 }
 
 describe('the cart', () => {
-  it('shows the quantity in the cart on the tile', async () => {
+  test('shows the quantity in the cart on the tile', async () => {
     await renderSaleOfTea()
     await pressButton('Add one Tea')
     expect(await findTile('Tea')).toHaveAccessibleName('Tea, 22,000, 5 left, 2 in cart')
   })
 
-  it('gives haptic feedback for an added line', async () => {
+  test('gives haptic feedback for an added line', async () => {
     const { device } = await renderSaleOfTea()
     expect(device.haptics.playTap).toHaveBeenCalledTimes(1)
   })
 
-  it('disables Complete once the last line is removed', async () => {
+  test('disables Complete once the last line is removed', async () => {
     await renderSaleOfTea()
     await pressButton('Remove one Tea')
     expect(screen.getByRole('button', { name: 'Complete' })).toBeDisabled()
   })
 
-  it('sells an edited quantity, price and note', async () => {
+  test('sells an edited quantity, price and note', async () => {
     const { context } = await renderSaleOfTea()
     await pressButton('Edit Tea')
     await enterText('Quantity', '1,5')
@@ -68,7 +66,7 @@ describe('the cart', () => {
     ])
   })
 
-  it('shows an inline error for a zero quantity', async () => {
+  test('shows an inline error for a zero quantity', async () => {
     await renderSaleOfTea()
     await pressButton('Edit Tea')
     await enterText('Quantity', '0')
@@ -76,39 +74,53 @@ describe('the cart', () => {
     expect(await screen.findByText('The quantity cannot be 0')).toBeOnTheScreen()
   })
 
-  it('asks for the price of a product that has none', async () => {
+  test('asks for the price of a product that has none', async () => {
     await renderSaleOfTea({ productOverrides: { price: null } })
     await enterText('Price', '15000')
     await pressButton('Add')
     expect(await findCartTotal('15,000')).toBeOnTheScreen()
   })
 
-  it('warns about insufficient stock and still completes the sale', async () => {
+  test('warns about insufficient stock and still completes the sale', async () => {
     const { context } = await renderSaleOfTea({ productOverrides: { onHandThousandths: 1000 } })
     await pressTile('Tea')
     await screen.findByText('Only 1 in stock')
     expect((await completeSaleOnScreen(context)).status).toBe('paid')
   })
 
-  it('shows the included tax', async () => {
+  test('shows the included tax', async () => {
     await renderSaleOfTea()
     expect(screen.getByLabelText('Tax included 2,000')).toBeOnTheScreen()
   })
 
-  it('has no tax row in a household-tax store', async () => {
+  test('offers the lines that the collapsed cart hides', async () => {
+    const context = await openTestStore()
+    const lines = ['Tea', 'Rice', 'Milk'].map((nameSnapshot) => buildSaleLine({ nameSnapshot }))
+    await storeCart(context, buildCart({ lines }))
+    await renderScreen(context, 'NewSale')
+    expect(await screen.findByText('Show all')).toBeOnTheScreen()
+  })
+
+  test('keeps its totals when it is expanded', async () => {
+    await renderSaleOfTea()
+    await pressButton('Show the whole cart')
+    expect(await findCartTotal('22,000')).toBeOnTheScreen()
+  })
+
+  test('has no tax row in a household-tax store', async () => {
     await renderSaleOfTea({ storeOptions: { store: { initialTaxMethod: 'vietnamHousehold' } } })
     await findCartTotal('22,000')
     expect(screen.queryByText('Tax included')).toBeNull()
   })
 
-  it('removes the stored cart when it is cleared', async () => {
+  test('removes the stored cart when it is cleared', async () => {
     const { context } = await renderSaleOfTea()
     await pressButton('Clear cart')
     await pressButton('Clear')
     await waitFor(async () => expect(await readCart(context)).toBeNull())
   })
 
-  it('mounts only the visible rows of an expanded cart of 1,000 lines', async () => {
+  test('mounts only the visible rows of an expanded cart of 1,000 lines', async () => {
     const context = await openTestStore()
     const lines = Array.from({ length: 1000 }, () => buildSaleLine({ nameSnapshot: 'Tea' }))
     await storeCart(context, buildCart({ lines }))
@@ -119,7 +131,7 @@ describe('the cart', () => {
 })
 
 describe('the discount', () => {
-  it.each([
+  test.each([
     ['Amount', '2.000', '20,000'],
     ['Percentage', '12,5', '19,250'],
   ])('applies the %s %s', async (fieldLabel, text, expectedTotal) => {
@@ -128,13 +140,13 @@ describe('the discount', () => {
     expect(await findCartTotal(expectedTotal)).toBeOnTheScreen()
   })
 
-  it('rejects an amount above the subtotal', async () => {
+  test('rejects an amount above the subtotal', async () => {
     await renderSaleOfTea()
     await applyDiscount('Amount', '22001')
     expect(await screen.findByText('The discount is more than the subtotal.')).toBeOnTheScreen()
   })
 
-  it('shows an error when a removed unit leaves the discount above the subtotal', async () => {
+  test('shows an error when a removed unit leaves the discount above the subtotal', async () => {
     await renderSaleOfTea()
     await pressTile('Tea')
     await applyDiscount('Amount', '30000')
@@ -145,27 +157,27 @@ describe('the discount', () => {
 })
 
 describe('Complete', () => {
-  it.each(['Cash', 'Transfer', 'Card'])('records the payment method %s', async (label) => {
+  test.each(['Cash', 'Transfer', 'Card'])('records the payment method %s', async (label) => {
     const { context } = await renderSaleOfTea()
     await selectOption(label)
     expect((await completeSaleOnScreen(context)).invoice.paymentMethod).toBe(label.toLowerCase())
   })
 
-  it('writes one invoice when it is pressed twice', async () => {
+  test('writes one invoice when it is pressed twice', async () => {
     const { context } = await renderSaleOfTea()
-    fireEvent.press(screen.getByRole('button', { name: 'Complete' }))
-    await completeSaleOnScreen(context)
+    await pressButtonTwice('Complete')
+    await screen.findByRole('button', { name: 'Next sale' })
     expect(await readSales(context)).toHaveLength(1)
   })
 
-  it('opens the next sale with an empty cart', async () => {
+  test('opens the next sale with an empty cart', async () => {
     const { context } = await renderSaleOfTea()
     await completeSaleOnScreen(context)
     await pressButton('Next sale')
     expect(await findTile('Tea')).toHaveAccessibleName('Tea, 22,000, 4 left')
   })
 
-  it('requires a customer for a credit sale', async () => {
+  test('requires a customer for a credit sale', async () => {
     await renderSaleOfTea()
     await selectOption('On credit')
     await pressButton('Close')
@@ -173,7 +185,7 @@ describe('Complete', () => {
     expect(await screen.findByText('Choose a customer to sell on credit.')).toBeOnTheScreen()
   })
 
-  it('records a part payment on a credit sale', async () => {
+  test('records a part payment on a credit sale', async () => {
     const { context } = await renderSaleOfTea()
     await selectOption('On credit')
     await pressButton(/Cô Lan/)
@@ -187,7 +199,7 @@ describe('Complete', () => {
     })
   })
 
-  it('rejects a part payment above the total', async () => {
+  test('rejects a part payment above the total', async () => {
     await renderSaleOfTea()
     await selectOption('On credit')
     await pressButton(/Cô Lan/)
@@ -197,7 +209,7 @@ describe('Complete', () => {
     expect(await screen.findByText('This is more than the total.')).toBeOnTheScreen()
   })
 
-  it('keeps the cart when the write fails', async () => {
+  test('keeps the cart when the write fails', async () => {
     const storage = createMemoryStorage()
     const { context } = await renderSaleOfTea({ storeOptions: { storage } })
     await waitFor(async () => expect(await readCart(context)).not.toBeNull())
@@ -209,14 +221,14 @@ describe('Complete', () => {
 })
 
 describe('the stored cart', () => {
-  it('is restored when New Sale opens again', async () => {
+  test('is restored when New Sale opens again', async () => {
     const { context } = await renderSaleOfTea()
     screen.unmount()
     await renderScreen(context, 'NewSale')
     expect(await findCartTotal('22,000')).toBeOnTheScreen()
   })
 
-  it('becomes a new invoice when a backup restored the id of a completed one', async () => {
+  test('becomes a new invoice when a backup restored the id of a completed one', async () => {
     const context = await openTestStore()
     const cart = buildCart()
     await completeSale(context, { cart })
@@ -234,13 +246,13 @@ describe('with the keyboard open', () => {
   )
   afterEach(() => useKeyboardState.mockImplementation(selectClosedState))
 
-  it('replaces the cart panel with its total', async () => {
+  test('replaces the cart panel with its total', async () => {
     await renderSaleOfTea()
     await screen.findByRole('button', { name: '22,000 ₫' })
     expect(screen.queryByRole('button', { name: 'Edit Tea' })).toBeNull()
   })
 
-  it('completes the sale', async () => {
+  test('completes the sale', async () => {
     const { context } = await renderSaleOfTea()
     expect((await completeSaleOnScreen(context)).invoice.total).toBe(22000)
   })

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native'
 import { setProductArchived } from '../../lib/commands/products'
 import { completeSale } from '../../lib/commands/sales'
 import { createProductLine } from '../../lib/domain/cart'
@@ -7,14 +7,13 @@ import { buildCart } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
 import {
   detectCodes,
-  enterText,
   findCartTotal,
   findTile,
   getScannerProps,
   openScanner,
-  pressButton,
   pressTile,
 } from '../../testing/saleScreens'
+import { enterText, pressButton } from '../../testing/screenSteps'
 import { addProduct, openTestStore } from '../../testing/testStore'
 
 const SEARCH_LABEL = 'Search name, SKU or barcode'
@@ -40,7 +39,9 @@ async function renderCatalog() {
 
 async function submitSearch(text) {
   await enterText(SEARCH_LABEL, text)
-  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing', { nativeEvent: { text } })
+  await fireEventAsync(screen.getByLabelText(SEARCH_LABEL), 'submitEditing', {
+    nativeEvent: { text },
+  })
 }
 
 function listTileNames() {
@@ -50,12 +51,12 @@ function listTileNames() {
 }
 
 describe('the grid', () => {
-  it('offers to add a product when the catalog is empty', async () => {
+  test('offers to add a product when the catalog is empty', async () => {
     await renderScreen(await openTestStore(), 'NewSale')
     expect(await screen.findByRole('button', { name: 'Add product' })).toBeOnTheScreen()
   })
 
-  it('lists the best sellers of earlier days first', async () => {
+  test('lists the best sellers of earlier days first', async () => {
     const { context, tea } = await openCatalog()
     const cart = buildCart({ lines: [createProductLine(tea, 10000)] })
     await completeSale(context, { cart, businessDate: '2027-01-10' })
@@ -64,7 +65,7 @@ describe('the grid', () => {
     expect(listTileNames()).toEqual(['Tea', 'Cà phê sữa đá'])
   })
 
-  it('renders only the pressed tile again when a line is added', async () => {
+  test('renders only the pressed tile again when a line is added', async () => {
     await renderCatalog()
     await screen.findAllByLabelText(/9 left/)
     // Each render of a tile that has stock calls isLowStock once.
@@ -77,35 +78,35 @@ describe('the grid', () => {
 })
 
 describe('search', () => {
-  it.each(['ca phe sua da', `0${COFFEE_BARCODE}`])('finds a product by "%s"', async (query) => {
+  test.each(['ca phe sua da', `0${COFFEE_BARCODE}`])('finds a product by "%s"', async (query) => {
     await renderCatalog()
     await enterText(SEARCH_LABEL, query)
     await findTile('Cà phê sữa đá')
     expect(listTileNames()).toEqual(['Cà phê sữa đá'])
   })
 
-  it('offers to create a product with the name that has no results', async () => {
+  test('offers to create a product with the name that has no results', async () => {
     await renderCatalog()
     await enterText(SEARCH_LABEL, 'Soy milk')
     await pressButton('Create product')
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Soy milk')
   })
 
-  it('adds the product of an exact SKU on Enter and clears the field', async () => {
+  test('adds the product of an exact SKU on Enter and clears the field', async () => {
     await renderCatalog()
     await submitSearch('t1')
     await findCartTotal('10,000')
     expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('')
   })
 
-  it('keeps the results of a partial code on Enter', async () => {
+  test('keeps the results of a partial code on Enter', async () => {
     await renderCatalog()
     await submitSearch('04256')
     await findTile('Cà phê sữa đá')
     expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('04256')
   })
 
-  it('offers to create a product for an unknown code on Enter', async () => {
+  test('offers to create a product for an unknown code on Enter', async () => {
     await renderCatalog()
     await submitSearch(UNKNOWN_BARCODE)
     await screen.findByText(`No product has the code ${UNKNOWN_BARCODE}`)
@@ -115,7 +116,7 @@ describe('search', () => {
 })
 
 describe('the scanner', () => {
-  it('counts a held code once', async () => {
+  test('counts a held code once', async () => {
     const { device } = await renderCatalog()
     const { onCodes } = await openScanner(device)
     await act(async () => {
@@ -124,7 +125,7 @@ describe('the scanner', () => {
     expect(screen.getByText('Added Cà phê sữa đá · 1 in cart')).toBeOnTheScreen()
   })
 
-  it('adds both products of one frame', async () => {
+  test('adds both products of one frame', async () => {
     const { device } = await renderCatalog()
     await openScanner(device)
     await detectCodes(device, `0${COFFEE_BARCODE}`, 'T1')
@@ -132,25 +133,25 @@ describe('the scanner', () => {
     expect(await findCartTotal('35,000')).toBeOnTheScreen()
   })
 
-  it('turns the torch on', async () => {
+  test('turns the torch on', async () => {
     const { device } = await renderCatalog()
     await openScanner(device)
     await pressButton('Turn torch on')
     expect(getScannerProps(device).isTorchOn).toBe(true)
   })
 
-  it('asks which product a shared code means', async () => {
+  test('asks which product a shared code means', async () => {
     const { context } = await openCatalog()
     await addProduct(context, { name: 'Cà phê đen', barcode: COFFEE_BARCODE })
     const { device } = await renderScreen(context, 'NewSale')
     await openScanner(device)
     await detectCodes(device, COFFEE_BARCODE)
     const choices = await screen.findByLabelText('Which product is it?')
-    fireEvent.press(within(choices).getByRole('button', { name: 'Cà phê đen' }))
+    await fireEventAsync.press(within(choices).getByRole('button', { name: 'Cà phê đen' }))
     expect(await screen.findByText('Added Cà phê đen · 1 in cart')).toBeOnTheScreen()
   })
 
-  it('says that the product of a code is archived', async () => {
+  test('says that the product of a code is archived', async () => {
     const { context, coffee } = await openCatalog()
     await setProductArchived(context, { productId: coffee.id, archived: true })
     const { device } = await renderScreen(context, 'NewSale')
@@ -159,7 +160,7 @@ describe('the scanner', () => {
     expect(await screen.findByText(/^Cà phê sữa đá is archived/)).toBeOnTheScreen()
   })
 
-  it('unmounts the camera before Create product opens', async () => {
+  test('unmounts the camera before Create product opens', async () => {
     const { device } = await renderCatalog()
     await openScanner(device)
     await detectCodes(device, UNKNOWN_BARCODE)
@@ -168,7 +169,7 @@ describe('the scanner', () => {
     expect(screen.UNSAFE_queryByType(device.scanner.ScannerView)).toBeNull()
   })
 
-  it('takes a typed code when the permission is denied', async () => {
+  test('takes a typed code when the permission is denied', async () => {
     const { device } = await renderCatalog()
     device.scanner.requestPermission.mockResolvedValue(false)
     await pressButton('Scan barcode')
@@ -178,10 +179,16 @@ describe('the scanner', () => {
     expect(await screen.findByText('Added Tea · 1 in cart')).toBeOnTheScreen()
   })
 
-  it('says that scanning is unavailable after a camera error', async () => {
+  test('says that scanning is unavailable after a camera error', async () => {
     const { device } = await renderCatalog()
     const { onError } = await openScanner(device)
     await act(async () => onError(new Error('no back camera')))
     expect(screen.getByText('Scan unavailable – type the code')).toBeOnTheScreen()
   })
+})
+
+test('a tile shows no stock during the first download', async () => {
+  const { context } = await openCatalog()
+  await renderScreen(context, 'NewSale', { syncStatus: { download: {} } })
+  expect(await findTile('Tea')).toHaveAccessibleName('Tea, 10,000')
 })

@@ -10,8 +10,7 @@ import { EmptyState, NoResultsState } from '../../components/EmptyState'
 import type { CatalogItem } from '../../lib/database/queries/products'
 import type { Product } from '../../lib/domain/product'
 import { isCodeLike } from '../../lib/domain/saleCatalog'
-import { useStockLevels } from '../../lib/hooks/catalog'
-import { searchCatalog } from '../../lib/hooks/saleCatalog'
+import { searchCatalog, useCompleteStockLevels } from '../../lib/hooks/saleCatalog'
 import { spacing } from '../../lib/theme/tokens'
 import { ProductTile, TILE_MARGIN } from './ProductTile'
 import { useOpenProductForm } from './useOpenProductForm'
@@ -50,7 +49,7 @@ export const ProductGrid = memo(function ProductGrid({
   cartQuantities,
   onSelect,
 }: ProductGridProps) {
-  const { data: getStock } = useStockLevels()
+  const getStock = useCompleteStockLevels()
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
   // Not deferred: FlashList changes its layouts while rendering, so an abandoned render crashes it.
   const matches = useMemo(() => searchCatalog(items, query), [items, query])

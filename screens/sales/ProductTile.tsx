@@ -15,7 +15,7 @@ export const TILE_MARGIN = 5
 type ProductTileProps = {
   product: Product
   cartQtyThousandths: number
-  /** Undefined while stock levels load. */
+  /** Undefined while stock levels load or are incomplete. */
   onHandThousandths: number | undefined
   onPress: (product: Product) => void
 }

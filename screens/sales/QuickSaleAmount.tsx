@@ -24,7 +24,11 @@ export function QuickSaleAmount({ amount, earlierDate, errorMessage }: QuickSale
             : t('common.amount')}
         </AppText>
       )}
-      <HeroAmount aria-live="polite" align="center" tone={amount === 0 ? 'secondary' : 'primary'}>
+      <HeroAmount
+        accessibilityLiveRegion="polite"
+        align="center"
+        tone={amount === 0 ? 'secondary' : 'primary'}
+      >
         {formatMoney(amount)}
       </HeroAmount>
     </View>

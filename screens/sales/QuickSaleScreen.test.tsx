@@ -1,14 +1,9 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { storeCart } from '../../lib/commands/drafts'
 import { buildCart } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
-import {
-  completeSaleOnScreen,
-  enterText,
-  pressButton,
-  readCart,
-  selectOption,
-} from '../../testing/saleScreens'
+import { completeSaleOnScreen, readCart } from '../../testing/saleScreens'
+import { enterText, pickDate, pressButton, selectOption } from '../../testing/screenSteps'
 import { addCustomer, openTestStore } from '../../testing/testStore'
 
 async function renderQuickSale(context, keys = ['4', '5', '000']) {
@@ -17,7 +12,7 @@ async function renderQuickSale(context, keys = ['4', '5', '000']) {
   return device
 }
 
-it('records the amount, tax category and note without a product', async () => {
+test('records the amount, tax category and note without a product', async () => {
   const context = await openTestStore()
   await renderQuickSale(context)
   await selectOption('Services')
@@ -27,19 +22,19 @@ it('records the amount, tax category and note without a product', async () => {
   ])
 })
 
-it('takes decimals in a currency that has them', async () => {
+test('takes decimals in a currency that has them', async () => {
   const context = await openTestStore({ store: { currency: 'USD' } })
   await renderQuickSale(context, ['4', 'Decimal point', '5'])
   expect((await completeSaleOnScreen(context)).invoice.total).toBe(450)
 })
 
-it('requires an amount', async () => {
+test('requires an amount', async () => {
   await renderQuickSale(await openTestStore(), [])
   await pressButton('Complete')
   expect(await screen.findByText('Enter an amount')).toBeOnTheScreen()
 })
 
-it('sells on credit to the chosen customer', async () => {
+test('sells on credit to the chosen customer', async () => {
   const context = await openTestStore()
   const customerId = await addCustomer(context, { name: 'Cô Lan' })
   await renderQuickSale(context)
@@ -51,15 +46,14 @@ it('sells on credit to the chosen customer', async () => {
   })
 })
 
-it('lets the Owner date the sale earlier', async () => {
+test('lets the Owner date the sale earlier', async () => {
   const context = await openTestStore()
   const device = await renderQuickSale(context)
-  await pressButton(/^Date/)
-  await act(async () => device.DatePicker.mock.lastCall[0].onPick('2027-01-08'))
+  await pickDate(device, /^Date/, '2027-01-08')
   expect((await completeSaleOnScreen(context)).invoice.businessDate).toBe('2027-01-08')
 })
 
-it('dates a sale by its completion when midnight passes while the form is open', async () => {
+test('dates a sale by its completion when midnight passes while the form is open', async () => {
   let now = Date.parse('2027-01-11T16:59:00Z')
   const context = await openTestStore({ role: 'staff', getNow: () => now })
   await renderQuickSale(context)
@@ -67,12 +61,12 @@ it('dates a sale by its completion when midnight passes while the form is open',
   expect((await completeSaleOnScreen(context)).invoice.businessDate).toBe('2027-01-12')
 })
 
-it('has no date field for staff', async () => {
+test('has no date field for staff', async () => {
   await renderQuickSale(await openTestStore({ role: 'staff' }))
   expect(screen.queryByRole('button', { name: /^Date/ })).toBeNull()
 })
 
-it('leaves the stored cart unchanged', async () => {
+test('leaves the stored cart unchanged', async () => {
   const context = await openTestStore()
   const cart = buildCart()
   await storeCart(context, cart)
@@ -81,7 +75,7 @@ it('leaves the stored cart unchanged', async () => {
   expect(await readCart(context)).toEqual(cart)
 })
 
-it('asks before going back discards the amount', async () => {
+test('asks before going back discards the amount', async () => {
   await renderQuickSale(await openTestStore())
   await pressButton('Back')
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()

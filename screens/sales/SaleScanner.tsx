@@ -60,8 +60,8 @@ export function SaleScanner({ editor, entry, onClose }: SaleScannerProps) {
 }
 
 const styles = StyleSheet.create({
-  // Reserved, so that the camera does not move when the first result appears.
-  result: { minHeight: 48 },
+  // Reserved, so that the camera does not move when a result of one or two lines appears.
+  result: { minHeight: 64, justifyContent: 'center' },
   total: { flex: 1, justifyContent: 'center' },
   done: { minWidth: 128 },
 })

@@ -53,7 +53,7 @@ export const customers: typeof english = {
     callFailed: 'Máy này không gọi được. Số của khách là {{phone}}.',
     remind: 'Nhắc nợ',
     creditInvoices: 'Đơn ghi nợ',
-    allSales: 'Tất cả đơn đã mua',
+    allSales: 'Đơn đã mua',
   },
   reminder: {
     message:

@@ -43,7 +43,7 @@ export const invoices: typeof english = {
   },
   log: {
     title: 'Sổ bán hàng',
-    empty: 'Chưa có đơn nào – hãy bán đơn đầu tiên',
+    empty: 'Chưa có đơn nào – hãy bán hàng',
     newSale: 'Bán hàng',
     noMatches: 'Không có đơn nào khớp bộ lọc',
     clearFilters: 'Bỏ lọc',

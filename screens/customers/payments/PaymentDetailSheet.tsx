@@ -1,6 +1,6 @@
 // One payment and the invoices that it settled. The Owner can take it back.
 
-import { useState, type ReactNode } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AmountRow } from '../../../components/AmountRow'
@@ -18,8 +18,7 @@ import { spacing } from '../../../lib/theme/tokens'
 import { RefundBadge } from './RefundBadge'
 import { TakeBackSheet } from './TakeBackSheet'
 
-/** `action` is not docked, where a double tap would also press the confirmation that replaces it. */
-function PaymentParts({ parts, action }: { parts: PaymentView[]; action: ReactNode }) {
+function PaymentParts({ parts }: { parts: PaymentView[] }) {
   const { t } = useTranslation()
   const { formatDateTime, formatMoney, formatPlainMoney } = useFormatter()
   const totals = calculatePaymentTotals(parts)
@@ -35,7 +34,6 @@ function PaymentParts({ parts, action }: { parts: PaymentView[]; action: ReactNo
         </AppText>
         <RefundBadge totals={totals} />
       </View>
-      {action}
       <Divider />
       {parts.map(({ payment, invoiceNumber }) => (
         <AmountRow
@@ -75,10 +73,8 @@ export function PaymentDetailSheet({ groupId, onClose }: { groupId: string; onCl
     />
   )
   return (
-    <Sheet title={t('customers.payment.title')} onClose={onClose}>
-      <QueryContent query={query}>
-        {() => <PaymentParts parts={parts} action={takeBackButton} />}
-      </QueryContent>
+    <Sheet title={t('customers.payment.title')} onClose={onClose} footer={takeBackButton}>
+      <QueryContent query={query}>{() => <PaymentParts parts={parts} />}</QueryContent>
     </Sheet>
   )
 }

@@ -3,16 +3,16 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import { TotalRow } from '../../../components/AmountRow'
 import { ErrorBanner } from '../../../components/Banner'
 import { Button } from '../../../components/Button'
-import { Chip, ChipGroup } from '../../../components/Chip'
-import { SegmentedField } from '../../../components/form/ChoiceFields'
+import { Chip } from '../../../components/Chip'
 import { FormField } from '../../../components/form/FormField'
 import { MoneyField } from '../../../components/form/NumberFields'
 import { useTenderMethodOptions } from '../../../components/form/useEnumOptions'
+import { SegmentedControl } from '../../../components/SegmentedControl'
 import { Sheet } from '../../../components/Sheet'
 import { useShowToast } from '../../../components/Toast'
 import { recordPayment, type PaymentInput } from '../../../lib/commands/payments'
@@ -42,7 +42,6 @@ export function PaymentSheet({ target, balanceDue, transferMemo, onClose }: Paym
   const amountTextSchema = createMoneyTextSchema(currency).pipe(positiveAmountSchema)
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ amount: amountTextSchema, method: tenderMethodSchema })),
-    // The amount starts empty, so that a double tap on the button under Save records nothing.
     defaultValues: { amount: '', method: 'cash' as const },
   })
   const [amountText, method] = useWatch({ control, name: ['amount', 'method'] })
@@ -84,40 +83,45 @@ export function PaymentSheet({ target, balanceDue, transferMemo, onClose }: Paym
       />
       <FormField control={control} name="amount">
         {(field) => (
-          <View style={styles.amount}>
-            <MoneyField
-              {...field}
-              label={t('common.amount')}
-              hint={typedAmount > 0 ? hint : undefined}
-              errorMessage={field.errorMessage ?? aboveBalanceMessage}
-            />
-            <ChipGroup>
-              <Chip
-                label={t('customers.payment.fullBalance')}
-                isSelected={typedAmount === balanceDue}
-                onPress={() => field.onChange(formatPlainMoney(balanceDue))}
-              />
-            </ChipGroup>
-          </View>
+          <MoneyField
+            {...field}
+            label={t('common.amount')}
+            hint={typedAmount > 0 ? hint : undefined}
+            errorMessage={field.errorMessage ?? aboveBalanceMessage}
+            trailing={
+              <View style={styles.fullBalance}>
+                <Chip
+                  label={t('customers.payment.fullBalance')}
+                  isSelected={typedAmount === balanceDue}
+                  onPress={() => field.onChange(formatPlainMoney(balanceDue))}
+                />
+              </View>
+            }
+          />
         )}
       </FormField>
       <FormField control={control} name="method">
-        {(field) => (
-          <SegmentedField
-            {...field}
+        {({ value, onChange }) => (
+          <SegmentedControl
             label={t('customers.payment.method')}
             options={methodOptions}
+            value={value}
+            onChange={(newMethod) => {
+              // The keyboard would cover the transfer code.
+              Keyboard.dismiss()
+              onChange(newMethod)
+            }}
           />
         )}
       </FormField>
       <ErrorBanner error={command.error} />
       {method === 'transfer' && !isAboveBalance && (
-        <TransferQr amount={typedAmount} memo={transferMemo} />
+        <TransferQr amount={typedAmount} memo={transferMemo} isInline />
       )}
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  amount: { gap: spacing.xs },
+  fullBalance: { paddingRight: spacing.xs },
 })

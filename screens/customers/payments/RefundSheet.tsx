@@ -18,15 +18,13 @@ export function RefundSheet({ view, onClose }: { view: InvoiceView; onClose: () 
   const showToast = useShowToast()
   const methodOptions = useTenderMethodOptions()
   const command = useCommand(recordRefund)
-  // No method is preselected, so that a double tap on the button under Save records nothing.
-  const [method, setMethod] = useState<TenderMethod | ''>('')
+  const [method, setMethod] = useState<TenderMethod>('cash')
 
   const finishRefund = () => {
     showToast(t('customers.refund.recorded'))
     onClose()
   }
   const submit = () => {
-    if (method === '') return
     // mutate would report only the second of two taps, which is rejected because nothing is due.
     // A failure is shown through command.error.
     command.mutateAsync({ invoiceId: view.invoice.id, method }).then(finishRefund, () => {})
@@ -38,7 +36,6 @@ export function RefundSheet({ view, onClose }: { view: InvoiceView; onClose: () 
       message={t('customers.refund.message', { amount: formatMoney(view.refundDue) })}
       confirmLabel={t('common.save')}
       isLoading={command.isPending}
-      isConfirmDisabled={method === ''}
       error={command.error}
       onConfirm={submit}
       onClose={onClose}

@@ -1,33 +1,28 @@
-// The Print and Share PDF buttons of an invoice, with their notices.
+// The button that prints an invoice's receipt, with its notices. It belongs in a ButtonRow.
 
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Banner } from '../../components/Banner'
-import { Button, ButtonRow } from '../../components/Button'
+import { Button } from '../../components/Button'
 import { useShowToast } from '../../components/Toast'
 import { claimAutomaticPrint } from '../../lib/commands/printerSettings'
 import type { InvoiceView } from '../../lib/domain/receivables'
-import { useShareInvoicePdf } from '../../lib/hooks/invoiceDocument'
 import { usePrintReceipt } from '../../lib/hooks/printer'
 import { useCommand } from '../../lib/hooks/useCommand'
 import { getPrintErrorCode } from '../../lib/printing/printError'
-import { spacing } from '../../lib/theme/tokens'
 import { describePrintError, PrintFailureSheet } from './PrintFailureSheet'
 
-type InvoiceDocumentActionsProps = {
+type PrintButtonProps = {
   view: InvoiceView
   /** The receipt then prints by itself, if the printer settings say so. */
   isJustCompleted: boolean
 }
 
-export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumentActionsProps) {
+export function PrintButton({ view, isJustCompleted }: PrintButtonProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const showToast = useShowToast()
   const printJob = usePrintReceipt()
-  const sharePdf = useShareInvoicePdf()
   const automaticPrint = useCommand(claimAutomaticPrint)
   const [shownError, setShownError] = useState<unknown>(null)
 
@@ -41,9 +36,13 @@ export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumen
     showToast(`${title}. ${cause}`)
   }
   const printReceipt = async () => {
+    await printJob.mutateAsync(view)
+    showToast(t('printing.sent'))
+  }
+  const printOnRequest = async () => {
     setShownError(null)
     try {
-      await printJob.mutateAsync(view)
+      await printReceipt()
     } catch (error) {
       if (!navigation.isFocused()) showErrorToast(error)
       else if (getPrintErrorCode(error) === 'noPrinter') openPrinterSettings()
@@ -52,7 +51,7 @@ export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumen
   }
   const printAutomatically = useEffectEvent(async () => {
     try {
-      if (await automaticPrint.mutateAsync(view.invoice.id)) await printJob.mutateAsync(view)
+      if (await automaticPrint.mutateAsync(view.invoice.id)) await printReceipt()
     } catch (error) {
       showErrorToast(error)
     }
@@ -62,41 +61,23 @@ export function InvoiceDocumentActions({ view, isJustCompleted }: InvoiceDocumen
   }, [isJustCompleted])
 
   return (
-    <View style={styles.container}>
-      {sharePdf.isError && (
-        <Banner tone="error" icon="alert-circle-outline" message={t('printing.pdfFailed')} />
-      )}
-      <ButtonRow>
-        <Button
-          flex={1}
-          variant="outlined"
-          icon="printer-outline"
-          label={t(printJob.isPending ? 'printing.printing' : 'printing.print')}
-          isLoading={printJob.isPending}
-          onPress={printReceipt}
-        />
-        <Button
-          flex={1}
-          variant="outlined"
-          icon="export-variant"
-          label={t('printing.sharePdf')}
-          isLoading={sharePdf.isPending}
-          onPress={() => sharePdf.mutate(view)}
-        />
-      </ButtonRow>
-      {printJob.isSuccess && <Banner tone="success" icon="check" message={t('printing.sent')} />}
+    <>
+      <Button
+        flex={1}
+        variant="outlined"
+        icon="printer-outline"
+        label={t('printing.print')}
+        isLoading={printJob.isPending}
+        onPress={printOnRequest}
+      />
       {shownError !== null && (
         <PrintFailureSheet
           error={shownError}
-          onRetry={printReceipt}
+          onRetry={printOnRequest}
           onOpenPrinterSettings={openPrinterSettings}
           onClose={() => setShownError(null)}
         />
       )}
-    </View>
+    </>
   )
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacing.md },
-})

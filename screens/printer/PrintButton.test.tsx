@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { updatePrinterSettings } from '../../lib/commands/printerSettings'
 import { completeSale } from '../../lib/commands/sales'
 import { buildCart } from '../../testing/factories'
@@ -6,6 +6,7 @@ import { createMockConnection } from '../../testing/mockPrinter'
 import { createMockServices } from '../../testing/mockServices'
 import { printOnPaper, showsText } from '../../testing/printedPaper'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton } from '../../testing/screenSteps'
 import { addCustomer, openTestStore } from '../../testing/testStore'
 
 async function openInvoice({
@@ -26,10 +27,6 @@ async function openInvoice({
   services.device.printers.requestAvailability.mockResolvedValue(availability)
   await renderScreen(context, 'InvoiceDetail', { params: { invoiceId, completedFrom }, services })
   return { device: services.device, connection }
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 test('prints the receipt with the name of the customer', async () => {
@@ -103,18 +100,4 @@ test('reports a print that fails after Next sale', async () => {
   await pressButton('Next sale')
   failConnecting(new Error('timeout'))
   expect(await screen.findByText(/^Print skipped\. The printer did not answer/)).toBeOnTheScreen()
-})
-
-test('shares a PDF that is named after the invoice number', async () => {
-  const { device } = await openInvoice()
-  await pressButton('Share PDF')
-  await waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalled())
-  expect(device.sharing.shareFile.mock.calls[0][0].name).toMatch(/^INV-\w{4}-000001\.pdf$/)
-})
-
-test('says so when the PDF cannot be rendered', async () => {
-  const { device } = await openInvoice()
-  device.files.renderPdf.mockRejectedValue(new Error('disk full'))
-  await pressButton('Share PDF')
-  expect(await screen.findByText('The PDF could not be shared. Try again.')).toBeOnTheScreen()
 })
