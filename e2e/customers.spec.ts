@@ -3,7 +3,14 @@
 import type { Page } from '@playwright/test'
 import { addCustomer, addProduct, sellOnCredit } from '../testing/testStore'
 import { expect, readServerRecords, test } from './support'
-import { fillField, getFigure, pressButton, pressRow } from './support/steps'
+import {
+  fillField,
+  getFigure,
+  pressButton,
+  pressButtonTwice,
+  pressRow,
+  selectOption,
+} from './support/steps'
 
 async function typePayment(page: Page, amount: string) {
   await pressButton(page, 'Record payment')
@@ -19,7 +26,7 @@ test('a credit sale is partly paid, then paid, and takes no further payment', as
   const { page } = await openDevice(store)
   await pressButton(page, 'New Sale')
   await pressRow(page, 'Gạo ST25')
-  await page.getByRole('radio', { name: 'On credit' }).click()
+  await selectOption(page, 'On credit')
   await pressButton(page, 'New customer')
   await fillField(page, 'Name', 'Cô Lan')
   await pressButton(page, 'Save and choose')
@@ -53,11 +60,7 @@ test('Save tapped twice records one payment', async ({ createStore, openDevice }
   await pressRow(page, 'Cô Lan')
   await typePayment(page, '40000')
 
-  // Both taps land before the screen can react to the first.
-  await page.getByRole('button', { name: 'Save' }).evaluate((button: HTMLElement) => {
-    button.click()
-    button.click()
-  })
+  await pressButtonTwice(page, 'Save')
 
   await expect(page.getByText('Payment of 40,000 ₫ recorded')).toBeVisible()
   await device.restart()

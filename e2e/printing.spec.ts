@@ -6,7 +6,7 @@ import { readQrCode, showsText } from '../testing/printedPaper'
 import { addCustomer, addProduct, sellOnCredit } from '../testing/testStore'
 import { expect, test } from './support'
 import { pickPrinter, readLatestReceipt, scanQrCode, togglePrinterSwitch } from './support/printer'
-import { pressButton, pressRow } from './support/steps'
+import { fillField, pressButton, pressRow, selectOption } from './support/steps'
 
 const MILK_TEA = { name: 'Trà sữa trân châu', price: 35_000, tracksStock: false }
 
@@ -84,14 +84,14 @@ test('a transfer sale shows a code for the account that the Owner saved', async 
   await pressButton(page, 'Bank: Choose a bank')
   await page.getByRole('searchbox').fill('vcb')
   await pressRow(page, 'Vietcombank')
-  await page.getByRole('textbox', { name: 'Account number' }).fill('0123 456 789')
+  await fillField(page, 'Account number', '0123 456 789')
   await pressButton(page, 'Save')
   await expect(page.getByRole('button', { name: /0123456789/ })).toBeVisible()
   await pressButton(page, 'Back')
 
   await pressButton(page, 'New Sale')
   await pressRow(page, MILK_TEA.name)
-  await page.getByRole('radio', { name: 'Transfer' }).click()
+  await selectOption(page, 'Transfer')
   await pressButton(page, 'Complete')
 
   const payload = await scanQrCode(page.getByRole('img', { name: 'VietQR code' }))

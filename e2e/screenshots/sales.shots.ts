@@ -1,13 +1,12 @@
+// New Sale, scanning, drafts and Quick Sale.
+
 import type { Page } from '@playwright/test'
 import { addProduct } from '../../testing/testStore'
 import { captureScreen, expect, test } from '../support'
+import { fillField, pressButton, selectOption } from '../support/steps'
 
 const UNKNOWN_BARCODE = '8934563138165'
 const SHARED_BARCODE = '4006381333931'
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click()
-}
 
 async function addBySearch(page: Page, productName: string) {
   await page.getByRole('searchbox').fill(productName)
@@ -19,7 +18,7 @@ async function captureSheet(page: Page, name: string, closeLabel: string) {
   const sheet = page.getByRole('dialog').last()
   await expect(sheet).toBeVisible()
   await captureScreen(page, name)
-  await sheet.getByRole('button', { name: closeLabel, exact: true }).click()
+  await pressButton(sheet, closeLabel)
 }
 
 test('the cart and drafts', async ({ createDemoStore, openDevice, t }) => {
@@ -33,24 +32,24 @@ test('the cart and drafts', async ({ createDemoStore, openDevice, t }) => {
   await addBySearch(page, 'Cà phê sữa đá')
   await addBySearch(page, 'Gạo ST25')
   await pressButton(page, new RegExp(`^${t('sales.discount.title')}`))
-  await page.getByRole('textbox', { name: t('common.amount') }).fill('4000')
+  await fillField(page, t('common.amount'), '4000')
   await captureScreen(page, 'sales-discount')
   await pressButton(page, t('sales.discount.apply'))
   await captureScreen(page, 'sales-cart')
 
   await pressButton(page, t('sales.line.edit', { name: 'Gạo ST25' }))
-  await page.getByRole('textbox', { name: t('sales.line.quantity') }).fill('0')
+  await fillField(page, t('sales.line.quantity'), '0')
   await pressButton(page, t('common.save'))
   await captureScreen(page, 'sales-line-error')
-  await page.getByRole('textbox', { name: t('sales.line.quantity') }).fill('912,5')
-  await page.getByRole('textbox', { name: t('common.note') }).fill('Giao tận nhà')
+  await fillField(page, t('sales.line.quantity'), '912,5')
+  await fillField(page, t('common.note'), 'Giao tận nhà')
   await pressButton(page, t('common.save'))
   await addBySearch(page, 'Bánh bao')
   await pressButton(page, t('sales.cart.expand'))
   await captureScreen(page, 'sales-cart-expanded')
   await pressButton(page, t('sales.cart.collapse'))
 
-  await page.getByRole('radio', { name: t('common.paymentMethod.credit') }).click()
+  await selectOption(page, t('common.paymentMethod.credit'))
   await pressButton(page, closeLabel)
   await pressButton(page, t('sales.complete'))
   await expect(page.getByText(t('errors.rule.customerRequired'))).toBeVisible()
@@ -58,7 +57,7 @@ test('the cart and drafts', async ({ createDemoStore, openDevice, t }) => {
   await pressButton(page, t('sales.payment.chooseCustomer'))
   await pressButton(page, /Cô Lan/)
   await pressButton(page, t('sales.payment.partPayment'))
-  await page.getByRole('textbox', { name: t('sales.payment.amount') }).fill('500000')
+  await fillField(page, t('sales.payment.amount'), '500000')
   await captureScreen(page, 'sales-part-payment')
   await pressButton(page, t('common.save'))
   await captureScreen(page, 'sales-credit')

@@ -2,8 +2,24 @@
 
 import type { Locator, Page } from '@playwright/test'
 
-export function pressButton(scope: Page | Locator, name: string): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click()
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true })
+}
+
+export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return getButton(scope, name).click()
+}
+
+/** Both taps are dispatched before the screen can react to the first. */
+export function pressButtonTwice(scope: Page | Locator, name: string): Promise<void> {
+  return getButton(scope, name).evaluate((button: HTMLElement) => {
+    button.click()
+    button.click()
+  })
+}
+
+export function selectOption(scope: Page | Locator, name: string): Promise<void> {
+  return scope.getByRole('radio', { name }).click()
 }
 
 /** A row's name is its title followed by its other texts. */
