@@ -148,6 +148,27 @@ test('a second user on the same device sees nothing of the first', async ({
   await expect(device.page.getByRole('button', { name: 'Add your first product' })).toBeVisible()
 })
 
+test('a second Owner on the same device does not see the first’s exports', async ({
+  createStore,
+  openDevice,
+}) => {
+  const secondStore = await createStore()
+  await secondStore.uploadRecords()
+  const device = await openDevice(await createStore())
+  const { page } = device
+  await pressButton(page, 'Reports')
+  await pressButton(page, 'Export PDF or Excel')
+  await pressButton(page, 'Export')
+  await expect(page.getByText('File saved')).toBeVisible()
+  await device.restart()
+  await confirmInSettings(page, 'Sign out')
+
+  await device.signIn(secondStore.owner.email)
+  await pressButton(page, 'Reports')
+  await pressButton(page, 'Saved files')
+  await expect(page.getByText('Files that you export are kept here')).toBeVisible()
+})
+
 test('deleting the store tells its other devices', async ({ createStore, openDevice }) => {
   const store = await createStore({ fields: { name: 'Quán Mai' } })
   const staff = await openDevice(store, { member: await store.addStaff(createTestEmail('nam')) })

@@ -122,3 +122,39 @@ test('settings of a staff member, and leaving', async ({ createStore, openDevice
   await expect(page.getByRole('button', { name: t('auth.removed.dismiss') })).toBeVisible()
   await captureScreen(page, 'auth-removed')
 })
+
+test('a store without staff, and its deletion', async ({ createStore, openDevice, t }) => {
+  const store = await createStore()
+  const otherDevice = await openDevice(store)
+  const { page } = await openDevice(store)
+  await pressButton(page, t('home.destination.Settings'))
+  await pressRow(page, t('settings.staff.hint'))
+  await expect(page.getByText(t('settings.staff.empty'))).toBeVisible()
+  await captureScreen(page, 'settings-staff-empty')
+  await pressButton(page, t('common.back'))
+  await pressRow(page, t('settings.deleteAccount.action'))
+  await expect(page.getByText(t('errors.backend.ownerHasStore'))).toBeVisible()
+  await captureScreen(page, 'settings-delete-account')
+
+  await pressButton(page.getByRole('dialog'), t('settings.deleteStore.action'))
+  await fillField(page, t('settings.store.name'), store.record.name)
+  await pressButton(page.getByRole('dialog'), t('settings.deleteStore.action'))
+  await expect(page.getByRole('button', { name: t('auth.setup.create') })).toBeVisible()
+  await otherDevice.restart()
+  await expect(otherDevice.page.getByText(t('auth.storeDeleted.message'))).toBeVisible()
+  await captureScreen(otherDevice.page, 'auth-store-deleted')
+})
+
+test('a start that cannot read its storage', async ({ openSignedOutDevice, t }) => {
+  const device = await openSignedOutDevice()
+  await device.page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype
+    IDBObjectStore.prototype.get = function (key) {
+      if (key === 'session') throw new Error('disk failure')
+      return get.call(this, key)
+    }
+  })
+  await device.restart()
+  await expect(device.page.getByText(t('auth.failure.title'))).toBeVisible()
+  await captureScreen(device.page, 'auth-failure')
+})

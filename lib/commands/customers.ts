@@ -6,7 +6,6 @@ import { moveToBusinessDate } from '../domain/businessDate'
 import type { CustomerInput } from '../domain/customer'
 import { positiveAmountSchema } from '../domain/fields'
 import type { Invoice } from '../domain/invoice'
-import { getNextUpdatedAt } from '../domain/records'
 import { RuleError } from '../domain/ruleError'
 import type { CommandContext } from './context'
 import { takeInvoiceNumber } from './deviceIdentity'
@@ -16,7 +15,13 @@ import {
   assertNotInFuture,
   requireRecord,
 } from './guards'
-import { runCommand, saveChange, type CommandScope, type WritableRecord } from './runCommand'
+import {
+  buildVersionFields,
+  runCommand,
+  saveChange,
+  type CommandScope,
+  type WritableRecord,
+} from './runCommand'
 
 /** `invoiceId` is created when the form opens, so that saving it twice enters one debt. */
 export type OpeningBalanceInput = { invoiceId: string; amount: number; businessDate: string }
@@ -58,13 +63,7 @@ export function saveCustomer(
   return runCommand(context, async (scope) => {
     const previous = (await readCustomer(scope.transaction, id))?.customer
     if (previous) assertCanEditRecord(scope, previous)
-    const record = {
-      ...scope.authorFields,
-      ...input,
-      id,
-      updatedAt: getNextUpdatedAt(scope.now, previous),
-      deleted: false,
-    }
+    const record = { ...input, id, ...buildVersionFields(scope, previous), deleted: false }
     const debts = openingBalance ? await buildOpeningBalance(scope, id, openingBalance) : []
     await saveChange(scope, [{ entity: 'customer', record }, ...debts])
   })
@@ -94,12 +93,7 @@ export function deleteCustomer(context: CommandContext, customerId: string): Pro
         `customer ${customerId} has balanceDue ${balanceDue} and refundDue ${refundDue}`,
       )
     }
-    const record = {
-      ...customer,
-      ...scope.authorFields,
-      updatedAt: getNextUpdatedAt(scope.now, customer),
-      deleted: true,
-    }
+    const record = { ...customer, ...buildVersionFields(scope, customer), deleted: true }
     await saveChange(scope, [{ entity: 'customer', record }])
   })
 }

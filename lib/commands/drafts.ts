@@ -4,10 +4,15 @@ import { readDraft } from '../database/queries/drafts'
 import { readInvoice } from '../database/queries/invoices'
 import { cartKey, getDraftKey } from '../database/tables'
 import type { Cart, Draft } from '../domain/cart'
-import { getNextUpdatedAt } from '../domain/records'
 import { RuleError } from '../domain/ruleError'
 import type { CommandContext } from './context'
-import { runCommand, saveChange, type CommandScope, type WritableRecord } from './runCommand'
+import {
+  buildVersionFields,
+  runCommand,
+  saveChange,
+  type CommandScope,
+  type WritableRecord,
+} from './runCommand'
 
 function assertOwnDraft({ userId }: CommandScope, draft: Draft): void {
   if (draft.ownerId !== userId) {
@@ -19,10 +24,9 @@ function assertOwnDraft({ userId }: CommandScope, draft: Draft): void {
 }
 
 export function buildDraftTombstone(scope: CommandScope, draft: Draft): WritableRecord {
-  const updatedAt = getNextUpdatedAt(scope.now, draft)
   return {
     entity: 'draft',
-    record: { ...draft, ...scope.authorFields, lines: [], updatedAt, deleted: true },
+    record: { ...draft, ...buildVersionFields(scope, draft), lines: [], deleted: true },
   }
 }
 
@@ -38,16 +42,14 @@ export function saveDraft(
     const id = cart.draftId ?? `draft-${cart.invoiceId}`
     const previous = await scope.transaction.get(getDraftKey(id))
     if (previous) assertOwnDraft(scope, previous)
-    const updatedAt = getNextUpdatedAt(scope.now, previous)
     const record = {
-      ...scope.authorFields,
+      ...buildVersionFields(scope, previous),
       id,
       label,
       lines,
       discount,
       paymentMethod,
       customerId,
-      updatedAt,
       deleted: false,
     }
     await saveChange(scope, [{ entity: 'draft', record }])

@@ -2,10 +2,9 @@
 
 import { getExpenseKey } from '../database/tables'
 import type { ExpenseInput } from '../domain/expense'
-import { getNextUpdatedAt } from '../domain/records'
 import type { CommandContext } from './context'
 import { assertCanEditRecord, assertHistoryComplete, requireRecord } from './guards'
-import { runCommand, saveChange } from './runCommand'
+import { buildVersionFields, runCommand, saveChange } from './runCommand'
 
 export function saveExpense(
   context: CommandContext,
@@ -14,13 +13,7 @@ export function saveExpense(
   return runCommand(context, async (scope) => {
     const previous = await scope.transaction.get(getExpenseKey(id))
     if (previous) assertCanEditRecord(scope, previous)
-    const record = {
-      ...scope.authorFields,
-      ...input,
-      id,
-      updatedAt: getNextUpdatedAt(scope.now, previous),
-      deleted: false,
-    }
+    const record = { ...input, id, ...buildVersionFields(scope, previous), deleted: false }
     await saveChange(scope, [{ entity: 'expense', record }])
   })
 }
@@ -33,12 +26,7 @@ export function deleteExpense(context: CommandContext, expenseId: string): Promi
       `expense ${expenseId}`,
     )
     assertCanEditRecord(scope, expense)
-    const record = {
-      ...expense,
-      ...scope.authorFields,
-      updatedAt: getNextUpdatedAt(scope.now, expense),
-      deleted: true,
-    }
+    const record = { ...expense, ...buildVersionFields(scope, expense), deleted: true }
     await saveChange(scope, [{ entity: 'expense', record }])
   })
 }

@@ -6,11 +6,16 @@ import { productBuckets } from '../database/tables'
 import { MAX_PRODUCTS } from '../domain/limits'
 import type { Product, ProductInput } from '../domain/product'
 import { createRandomId } from '../domain/randomText'
-import { getNextUpdatedAt } from '../domain/records'
 import { RuleError } from '../domain/ruleError'
 import type { CommandContext } from './context'
 import { assertCanEditRecord, assertHistoryComplete, requireRecord } from './guards'
-import { runCommand, saveChange, type CommandScope, type WritableRecord } from './runCommand'
+import {
+  buildVersionFields,
+  runCommand,
+  saveChange,
+  type CommandScope,
+  type WritableRecord,
+} from './runCommand'
 import { buildStockMovement } from './stock'
 
 export type SaveProductInput = {
@@ -33,11 +38,10 @@ export async function buildProductRecords(
     throw new RuleError('tooManyProducts', `the catalog already has ${MAX_PRODUCTS} products`)
   }
   const record: Product = {
-    ...scope.authorFields,
     ...input,
     id,
     archived: previous?.product.archived ?? false,
-    updatedAt: getNextUpdatedAt(scope.now, stored),
+    ...buildVersionFields(scope, stored),
     deleted: false,
   }
   const records: WritableRecord[] = [{ entity: 'product', record }]
@@ -66,12 +70,7 @@ function updateProduct(
   changes: Partial<Product>,
 ): Promise<void> {
   assertCanEditRecord(scope, product)
-  const record = {
-    ...product,
-    ...changes,
-    ...scope.authorFields,
-    updatedAt: getNextUpdatedAt(scope.now, product),
-  }
+  const record = { ...product, ...changes, ...buildVersionFields(scope, product) }
   return saveChange(scope, [{ entity: 'product', record }])
 }
 

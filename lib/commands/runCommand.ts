@@ -6,7 +6,13 @@ import { enqueueSyncOp, type SyncLane } from '../database/syncQueue'
 import type { Transaction } from '../database/transaction'
 import { getBusinessDate } from '../domain/businessDate'
 import { FORMAT_VERSION } from '../domain/fields'
-import { recordSchemas, type EntityRecord, type WritableEntity } from '../domain/records'
+import {
+  getNextUpdatedAt,
+  recordSchemas,
+  type EntityRecord,
+  type Version,
+  type WritableEntity,
+} from '../domain/records'
 import type { Store } from '../domain/store'
 import type { CommandContext } from './context'
 import { readDeviceIdentity } from './deviceIdentity'
@@ -39,6 +45,11 @@ export function runCommand<Result>(
       authorFields: { formatVersion: FORMAT_VERSION, ownerId: context.userId, deviceId },
     })
   })
+}
+
+/** The fields of a new version of an editable record, which beats `previous`. */
+export function buildVersionFields(scope: CommandScope, previous?: Version | null) {
+  return { ...scope.authorFields, updatedAt: getNextUpdatedAt(scope.now, previous) }
 }
 
 function validateRecord({ entity, record }: WritableRecord): WritableRecord {

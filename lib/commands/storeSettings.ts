@@ -1,11 +1,10 @@
 // Changes the store's settings.
 
-import { getNextUpdatedAt } from '../domain/records'
 import { RuleError } from '../domain/ruleError'
 import type { StoreSettings } from '../domain/store'
 import type { CommandContext } from './context'
 import { assertOwnerRole } from './guards'
-import { runCommand, saveChange } from './runCommand'
+import { buildVersionFields, runCommand, saveChange } from './runCommand'
 
 export function updateStoreSettings(
   context: CommandContext,
@@ -14,12 +13,7 @@ export function updateStoreSettings(
   return runCommand(context, async (scope) => {
     assertOwnerRole(scope, 'updateStoreSettings')
     const { store } = scope
-    const record = {
-      ...store,
-      ...changes,
-      ...scope.authorFields,
-      updatedAt: getNextUpdatedAt(scope.now, store),
-    }
+    const record = { ...store, ...changes, ...buildVersionFields(scope, store) }
     const usesHouseholdTax = Object.values(record.taxYears).some(
       ({ taxMethod }) => taxMethod === 'vietnamHousehold',
     )

@@ -21,11 +21,9 @@ const discountSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('percent'), value: percentSchema }),
 ])
 
-export const draftLabelSchema = createTextSchema(MAX_NAME_LENGTH)
-
 export const draftSchema = z.strictObject({
   ...editableRecordFields,
-  label: draftLabelSchema,
+  label: createTextSchema(MAX_NAME_LENGTH),
   lines: z.array(saleLineSchema).max(MAX_INVOICE_LINES, 'tooManyLines'),
   discount: discountSchema,
   paymentMethod: paymentMethodSchema,

@@ -98,7 +98,7 @@ export function getDueDate(period: Period): string {
 }
 
 /** Returns the year's filings, earliest first, assuming no further revenue. */
-export function listFilings(householdYear: HouseholdYear): Filing[] {
+function listFilings(householdYear: HouseholdYear): Filing[] {
   if (!getHouseholdTaxRules(householdYear.year)) return []
   const liableQuarters = householdYear.quarters
     .map(({ period }) => period)

@@ -47,7 +47,7 @@ export const COLLECTION_NAMES = {
   stockMovement: 'stockMovements',
 } as const satisfies Record<Exclude<Entity, 'store'>, string>
 
-type Version = { updatedAt: number; deviceId: string }
+export type Version = { updatedAt: number; deviceId: string }
 
 /** The last `updatedAt` wins, and the greater `deviceId` wins a tie. */
 export function isNewerVersion(candidate: Version, other: Version): boolean {

@@ -64,8 +64,8 @@ export const storeSchema = newStoreSchema.extend({
   updatedAt: timestampSchema,
 })
 
-export const roleSchema = z.enum(['owner', 'staff'])
-export const memberStatusSchema = z.enum(['invited', 'active', 'removed'])
+const roleSchema = z.enum(['owner', 'staff'])
+const memberStatusSchema = z.enum(['invited', 'active', 'removed'])
 export const emailSchema = z
   .string()
   .trim()

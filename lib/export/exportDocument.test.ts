@@ -172,6 +172,12 @@ describe('the report workbook', () => {
     expect({ type, value, numFmt }).toEqual({ type: ValueType.String, value: '=1+1', numFmt: '@' })
   })
 
+  test.each(['a \uffff b', 'code_x0041_'])('keeps the note %j as it is', async (note) => {
+    const context = await openTestStore()
+    await addExpense(context, { note })
+    expect((await exportWorkbook(context)).getWorksheet('Expenses').getCell('D4').value).toBe(note)
+  })
+
   test('writes dollars with two decimals', async () => {
     const context = await openTestStore({ store: { currency: 'USD' } })
     await addSale(context, TEST_TODAY, 123_450)

@@ -35,6 +35,14 @@ export function toDateCell(businessDate: string): Date {
   return new Date(`${businessDate}T00:00:00Z`)
 }
 
+/** Escapes what exceljs does not: the noncharacters that XML forbids, and a literal `_x0041_`. */
+export function toTextCell(text: string): string {
+  return text.replace(
+    /[\ufffe\uffff]|_(?=x[\dA-Fa-f]{4}_)/g,
+    (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  )
+}
+
 /** `color` is a `#rrggbb` token. */
 export function toExcelColor(color: string): Partial<ExcelJs.Color> {
   return { argb: `FF${color.slice(1).toUpperCase()}` }

@@ -6,8 +6,8 @@ import type { BluetoothPrinters, PrinterConnection } from '../device/printerType
 import { createRasterPadding } from './escPos'
 import { PrintError } from './printError'
 
-export const CONNECT_ATTEMPT_COUNT = 2
-export const CONNECT_TIMEOUT_MS = 8_000
+const CONNECT_ATTEMPT_COUNT = 2
+const CONNECT_TIMEOUT_MS = 8_000
 export const WRITE_TIMEOUT_MS = 10_000
 
 export type PrintJob = {

@@ -23,7 +23,7 @@ export function BarTable({ rows }: { rows: BarRow[] }) {
     const rowProps = { 'aria-label': `${label} ${amountText}`, style: styles.row }
     const cells = (
       <>
-        <AppText tone="secondary" style={[styles.label, { minWidth: labelWidth }]}>
+        <AppText tone="secondary" style={[styles.label, { width: labelWidth }]}>
           {label}
         </AppText>
         <View style={styles.barArea}>

@@ -11,6 +11,7 @@ import {
   serializeWorkbook,
   TEXT_FORMAT,
   toDateCell,
+  toTextCell,
 } from '../workbook'
 import type { Book, BookRow } from './book'
 import { BOOK_LAYOUTS, DESCRIPTION_WIDTH, type BookColumn, type BookLayout } from './bookLayout'
@@ -34,7 +35,7 @@ function styleCell(cell: Cell, { horizontal = 'center', ...font }: TextStyle): v
 
 /** Appends a row whose text spans the first `columnCount` columns, and returns the row. */
 function addSpanningRow(sheet: Worksheet, text: string, columnCount: number, style: TextStyle) {
-  const row = sheet.addRow([text])
+  const row = sheet.addRow([toTextCell(text)])
   const width = sumBy(sheet.columns.slice(0, columnCount), (column) => column.width ?? 0)
   sheet.mergeCells(row.number, 1, row.number, columnCount)
   row.height = LINE_HEIGHT * countTextLines(text, width)

@@ -15,6 +15,7 @@ import {
   TEXT_FORMAT,
   toDateCell,
   toExcelColor,
+  toTextCell,
 } from '../workbook'
 import {
   isNumericColumn,
@@ -64,7 +65,7 @@ function toCellValue(cell: Cell, { type }: Column, row: TableRow, currency: stri
   if (type === 'time')
     return (Number(cell.slice(0, 2)) * 60 + Number(cell.slice(3))) / MINUTES_PER_DAY
   // In a total row, the date column holds the row's label.
-  return type === 'date' && row.style !== 'total' ? toDateCell(cell) : cell
+  return type === 'date' && row.style !== 'total' ? toDateCell(cell) : toTextCell(cell)
 }
 
 /** Returns a function that appends a row. Cells share style objects, which exceljs caches by identity. */
@@ -90,7 +91,7 @@ function createRowWriter(sheet: Worksheet, columns: Column[], currency: string) 
 
 /** Merged cells do not grow to fit their text, so the row's height is set. */
 function addFullWidthText(sheet: Worksheet, { columns }: Table, text: string): void {
-  const row = sheet.addRow([text])
+  const row = sheet.addRow([toTextCell(text)])
   const width = sumBy(columns, (column) => column.width)
   sheet.mergeCells(row.number, 1, row.number, columns.length)
   row.height = LINE_HEIGHT * countTextLines(text, width)

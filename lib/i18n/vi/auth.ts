@@ -3,7 +3,7 @@ import type { auth as english } from '../en/auth'
 export const auth: typeof english = {
   signIn: {
     appName: 'Tillbook',
-    tagline: 'Bán hàng trong vài giây.\nSổ sách đã có Tillbook lo.',
+    tagline: 'Bán hàng trong vài giây.\nSổ sách tự cập nhật.',
     benefit: {
       offline: 'Mất mạng vẫn bán được',
       debts: 'Biết ai nợ, nợ bao nhiêu',

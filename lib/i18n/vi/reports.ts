@@ -58,7 +58,7 @@ export const reports: typeof english = {
   },
   export: {
     action: 'Xuất PDF hoặc Excel',
-    title: 'Xuất tệp {{period}}',
+    title: 'Xuất số liệu {{period}}',
     document: 'Báo cáo hoặc sổ',
     report: 'Báo cáo',
     reportHint: 'Gồm bảng thuế, sổ bán hàng và chi phí.',
