@@ -58,7 +58,8 @@ export class StockChanges {
       level[2] = isLow
       const totals = await transaction.edit(storeTotalsKey)
       totals.lowStockCount += isLow - wasLow
-      if (product && isLow && qtyChange < 0 && (await transaction.get(isHistoryCompleteKey))) {
+      const hasFallen = product && isLow && !isLowStock(product, onHandThousandths - qtyChange)
+      if (hasFallen && (await transaction.get(isHistoryCompleteKey))) {
         transaction.events.push({
           type: 'stockBecameLow',
           productName: product.name,
