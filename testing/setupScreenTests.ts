@@ -23,6 +23,11 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }))
+// A fired event ignores views above its target, so the shield would only add a timer outside act().
+jest.mock('../components/TapShield', () => ({
+  ...jest.requireActual('../components/TapShield'),
+  useTapShield: () => {},
+}))
 
 configure({ asyncUtilTimeout: 15_000 })
 

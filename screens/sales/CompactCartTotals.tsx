@@ -61,11 +61,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   column: {
+    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'space-between',
     paddingVertical: 2,
   },
-  total: { flexGrow: 1, alignItems: 'flex-end' },
+  total: { alignItems: 'flex-end' },
   discountValue: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 })

@@ -58,7 +58,8 @@ function SaleEditor(props: SaleEditorProps) {
   )
   return (
     <Screen title={t('sales.title')} layout="fill" actions={<SaleActions />} footer={dock}>
-      <ProductBrowser items={items} editor={editor} entry={entry} />
+      {/* The key clears the search when the cart is saved as a draft, cleared or replaced. */}
+      <ProductBrowser key={editor.cart.invoiceId} items={items} editor={editor} entry={entry} />
       {hasLines && (
         <CartPanel editor={editor} lastAdded={entry.lastAdded} isHidden={isKeyboardVisible} />
       )}

@@ -192,3 +192,12 @@ test('a tile shows no stock during the first download', async () => {
   await renderScreen(context, 'NewSale', { syncStatus: { download: {} } })
   expect(await findTile('Tea')).toHaveAccessibleName('Tea, 10,000')
 })
+
+test('saving a draft clears the search for the next customer', async () => {
+  await renderCatalog()
+  await enterText(SEARCH_LABEL, 'tea')
+  await pressTile('Tea')
+  await pressButton('Save draft')
+  await pressButton('Save')
+  expect(await findTile('Cà phê sữa đá')).toBeOnTheScreen()
+})
