@@ -1,6 +1,6 @@
 import { addProduct } from '../testing/testStore'
 import { expect, readServerRecords, test, type TestDevice } from './support'
-import { getFigure, pressButton, pressRow } from './support/steps'
+import { getButton, getFigure, pressButton, pressRow } from './support/steps'
 
 const CATALOG_CSV =
   'Tên hàng;Mã vạch;Giá bán;Tồn kho\nNước mắm;042563008123;38.000;24\nMuối;;5.000;10\n'
@@ -10,7 +10,7 @@ async function previewFile(device: TestDevice, fileName: string, bytes: Uint8Arr
   const { page } = device
   await pressButton(page, 'Products')
   await pressButton(page, 'Import products')
-  await device.pickFile(page.getByRole('button', { name: 'Choose file' }), fileName, bytes)
+  await device.pickFile(getButton(page, 'Choose file'), fileName, bytes)
 }
 
 /** Starts on the preview and ends on Home. */
@@ -39,7 +39,7 @@ test('a product imported offline can be scanned and sold', async ({ createStore,
   await device.scanCode('0042563008123')
   await pressButton(page.getByRole('dialog'), 'Close')
   await pressButton(page, 'Complete')
-  await expect(page.getByRole('button', { name: 'Next sale' })).toBeVisible()
+  await expect(getButton(page, 'Next sale')).toBeVisible()
   await expect(getFigure(page, 'Total', '38,000 ₫')).toBeVisible()
 })
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { addProduct, sellProduct } from '../testing/testStore'
 import { createTestEmail, expect, readServerRecords, test } from './support'
-import { fillField, getFigure, pressButton, pressRow } from './support/steps'
+import { fillField, getButton, getFigure, pressButton, pressRow } from './support/steps'
 
 const SOAP = { name: 'Soap', price: 12000, onHandThousandths: 4000, lowStockAtThousandths: 3000 }
 
@@ -10,7 +10,7 @@ async function sellOneSoap(page: Page): Promise<void> {
   await pressButton(page, 'New Sale')
   await pressRow(page, 'Soap')
   await pressButton(page, 'Complete')
-  await expect(page.getByRole('button', { name: 'Next sale' })).toBeVisible()
+  await expect(getButton(page, 'Next sale')).toBeVisible()
   await pressButton(page, 'Close')
 }
 
@@ -52,7 +52,7 @@ test('downloading a history that crossed the threshold raises no alert', async (
   await sellProduct(store.owner, await addProduct(store.owner, SOAP), 2000)
   const device = await openDevice(store)
 
-  await expect(device.page.getByRole('button', { name: '1 item is low on stock' })).toBeVisible()
+  await expect(getButton(device.page, '1 item is low on stock')).toBeVisible()
   expect(await device.listRecords('notification')).toEqual([])
 })
 
@@ -102,4 +102,21 @@ test('staff receive stock for the Owner’s product, and the server accepts it',
   await expect
     .poll(() => readServerRecords(store.record.id, 'stockMovement'))
     .toContainEqual(expect.objectContaining({ reason: 'receive', qtyThousandths: 20_000 }))
+})
+
+test('a product is created in the middle of a sale from the keyboard alone', async ({
+  createStore,
+  openDevice,
+}) => {
+  const store = await createStore()
+  await addProduct(store.owner, SOAP)
+  const { page } = await openDevice(store)
+  await pressButton(page, 'New Sale')
+  await page.getByRole('searchbox').fill('Candle')
+  await pressButton(page, 'Create product')
+  await expect(page.getByRole('textbox', { name: 'Price', exact: true })).toBeFocused()
+  await page.keyboard.type('7000')
+  await page.keyboard.press('Enter')
+
+  await expect(getFigure(page, 'Total', '7,000 ₫')).toBeVisible()
 })

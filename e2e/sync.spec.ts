@@ -1,19 +1,15 @@
 import type { Page } from '@playwright/test'
 import { addProduct } from '../testing/testStore'
 import { createTestEmail, expect, readServerRecords, test } from './support'
-import { pressButton } from './support/steps'
+import { getButton, getFigure, pressButton } from './support/steps'
 
 const SANDWICH = { name: 'Bánh mì', price: 22000, onHandThousandths: 5000 }
 const INVOICE_NUMBER = /INV-[A-Z2-9]{4}-000001/
 
-function getChip(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true })
-}
-
 /** Starts and ends on Home. */
 async function sellSandwich(page: Page): Promise<void> {
   await pressButton(page, 'New Sale')
-  await page.getByRole('button', { name: /^Bánh mì, / }).click()
+  await pressButton(page, /^Bánh mì, /)
   await pressButton(page, 'Complete')
   await expect(page.getByText('Paid · Cash')).toBeVisible()
   await pressButton(page, 'Close')
@@ -30,13 +26,13 @@ test('an offline sale shows Pending 1, syncs on reconnection and is listed on a 
   const { page: secondPage } = await openDevice(store, { member: staff })
 
   await seller.goOffline()
-  await expect(getChip(seller.page, 'Offline')).toBeVisible()
+  await expect(getButton(seller.page, 'Offline')).toBeVisible()
   await sellSandwich(seller.page)
-  await expect(getChip(seller.page, 'Pending 1')).toBeVisible()
+  await expect(getButton(seller.page, 'Pending 1')).toBeVisible()
   await seller.goOnline()
-  await expect(getChip(seller.page, 'Synced')).toBeVisible()
+  await expect(getButton(seller.page, 'Synced')).toBeVisible()
 
-  await getChip(secondPage, 'Synced').click()
+  await pressButton(secondPage, 'Synced')
   await pressButton(secondPage, 'Sync now')
   await pressButton(secondPage, 'Back')
   await pressButton(secondPage, 'Sales Log')
@@ -52,8 +48,8 @@ test('an offline sale survives a restart as Pending 1', async ({ createStore, op
   await sellSandwich(page)
   await device.restart()
 
-  await expect(page.getByRole('group', { name: 'Today’s revenue 22,000 ₫' })).toBeVisible()
-  await getChip(page, 'Pending 1').click()
+  await expect(getFigure(page, 'Today’s revenue', '22,000 ₫')).toBeVisible()
+  await pressButton(page, 'Pending 1')
   await expect(page.getByText(INVOICE_NUMBER)).toBeVisible()
 })
 
@@ -70,6 +66,6 @@ test('a sale whose response is lost is stored once and ends Synced', async ({
   })
   await sellSandwich(page)
 
-  await expect(getChip(page, 'Synced')).toBeVisible()
+  await expect(getButton(page, 'Synced')).toBeVisible()
   expect(await readServerRecords(store.record.id, 'invoice')).toHaveLength(1)
 })

@@ -1,6 +1,6 @@
 import { addProduct } from '../../testing/testStore'
 import { captureScreen, expect, test } from '../support'
-import { pressButton, pressRow } from '../support/steps'
+import { getButton, pressButton, pressRow, selectOption } from '../support/steps'
 
 const CATALOG_CSV = [
   'Loại hàng,Mã hàng,Mã vạch,Tên hàng,Giá bán,Tồn kho,ĐVT,Thuộc tính',
@@ -21,12 +21,7 @@ test('import screens', async ({ createStore, openDevice, t }) => {
   await addProduct(store.owner, { name: 'Muối i-ốt', sku: 'SP05', unit: 'gói', price: 6000 })
   const device = await openDevice(store)
   const { page } = device
-  const chooseButton = page.getByRole('button', {
-    name: t('catalogImport.chooseFile'),
-    exact: true,
-  })
-  const getTab = (tab: 'updated' | 'rejected') =>
-    page.getByRole('radio', { name: t(`catalogImport.preview.tab.${tab}`) })
+  const chooseButton = getButton(page, t('catalogImport.chooseFile'))
   const getImportLabel = (count: number, formattedCount: string) =>
     t('catalogImport.preview.action', { count, formattedCount })
 
@@ -45,9 +40,9 @@ test('import screens', async ({ createStore, openDevice, t }) => {
   await device.pickFile(chooseButton, 'DanhSachSanPham.csv', CATALOG_CSV)
   await expect(page.getByText('Dầu ăn 1 L')).toBeVisible()
   await captureScreen(page, 'data-import-preview')
-  await getTab('updated').click()
+  await selectOption(page, t('catalogImport.preview.tab.updated'))
   await captureScreen(page, 'data-import-updated')
-  await getTab('rejected').click()
+  await selectOption(page, t('catalogImport.preview.tab.rejected'))
   await captureScreen(page, 'data-import-rejected')
   await pressButton(page, getImportLabel(4, '4'))
   await expect(page.getByText(t('catalogImport.done.heading'))).toBeVisible()
@@ -62,7 +57,7 @@ test('a running import', async ({ createStore, openDevice, t, formatter }) => {
   await pressButton(page, t('home.destination.Products'))
   await pressButton(page, t('products.list.import'))
   await device.pickFile(
-    page.getByRole('button', { name: t('catalogImport.chooseFile') }),
+    getButton(page, t('catalogImport.chooseFile')),
     'large.csv',
     ['Name,Price', ...LARGE_ROWS].join('\n'),
   )

@@ -1,7 +1,7 @@
 import { setProductArchived } from '../../lib/commands/products'
 import { addProduct, sellProduct } from '../../testing/testStore'
 import { captureScreen, expect, test } from '../support'
-import { fillField, pressButton, pressRow } from '../support/steps'
+import { fillField, pressButton, pressRow, selectOption } from '../support/steps'
 
 const LONG_NAME =
   'Bộ quà Tết cao cấp gồm trà sen Tây Hồ, mứt dừa Bến Tre, hạt điều Bình Phước và rượu nếp cái hoa vàng trong hộp sơn mài'
@@ -65,7 +65,7 @@ test('stock screens', async ({ createDemoStore, openDevice, t }) => {
   await expect(page.getByRole('button', { name: 'Gạo ST25' })).toBeVisible()
   await captureScreen(page, 'products-stock-picker')
   await pressRow(page, 'Gạo ST25')
-  await page.getByRole('radio', { name: t('common.movementReason.count') }).click()
+  await selectOption(page, t('common.movementReason.count'))
   await fillField(page, t('products.adjust.quantity.count'), '41,5')
   await captureScreen(page, 'products-stock-adjust')
   await pressButton(page, t('common.save'))

@@ -6,7 +6,7 @@ import { buildProduct } from '../../testing/factories'
 import { buildInvoice } from '../../testing/syncFixtures'
 import { addProduct } from '../../testing/testStore'
 import { captureScreen, expect, test } from '../support'
-import { pressButton } from '../support/steps'
+import { getButton, pressButton, pressRow } from '../support/steps'
 
 const LONG_NAME = 'Nước mắm nhĩ cá cơm Phú Quốc 40 độ đạm chai thủy tinh hai lít '
   .repeat(2)
@@ -15,7 +15,7 @@ const LONG_NAME = 'Nước mắm nhĩ cá cơm Phú Quốc 40 độ đạm chai 
 /** Starts and ends on Home. */
 async function sellProduct(page: Page, t: TFunction, name: string): Promise<void> {
   await pressButton(page, t('home.newSale'))
-  await page.getByRole('button', { name: new RegExp(`^${name}, `) }).click()
+  await pressButton(page, new RegExp(`^${name}, `))
   await pressButton(page, t('sales.complete'))
   await pressButton(page, t('common.close'))
 }
@@ -73,7 +73,7 @@ test.describe(() => {
       { entity: 'product', record: buildProduct({ name: LONG_NAME, price: -1 }) },
     ])
     await page.clock.fastForward('01:00')
-    const voidButton = page.getByRole('button', { name: t('sync.voidInvoice.action'), exact: true })
+    const voidButton = getButton(page, t('sync.voidInvoice.action'))
     await voidButton.scrollIntoViewIfNeeded()
     await captureScreen(page, 'sync-attention-invalid')
     await voidButton.click()
@@ -114,4 +114,12 @@ test('the first download', async ({ createDemoStore, openSignedOutDevice, t }) =
   await pressButton(page, t('sync.state.syncing'))
   await waitForHeading(page, t('sync.state.syncing'))
   await captureScreen(page, 'sync-download')
+
+  await pressButton(page, t('common.back'))
+  await pressButton(page, t('home.destination.Products'))
+  await expect(page.getByRole('button', { name: 'Bạc xỉu' })).toBeVisible()
+  await captureScreen(page, 'products-download')
+  await pressRow(page, 'Bánh Chocopie')
+  await expect(getButton(page, t('common.save'))).toBeVisible()
+  await captureScreen(page, 'products-edit-download')
 })

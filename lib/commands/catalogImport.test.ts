@@ -6,7 +6,7 @@ import { readMovementPage } from '../database/queries/stockMovements'
 import { readSyncOps } from '../database/syncQueue'
 import { planImport } from '../domain/importPlan'
 import { importCatalog, planCatalogImport } from './catalogImport'
-import { saveProduct } from './products'
+import { saveProduct, setProductArchived } from './products'
 
 const LONG_CSV = [
   'Name,Price',
@@ -137,4 +137,46 @@ test('sets aside the new products that exceed the catalog’s capacity', async (
 test('rejects an import by staff', async () => {
   const context = actAsStaff(await openTestStore())
   await expect(importCsv(context, 'Name,Price\nTea,1')).rejects.toMatchObject({ code: 'ownerOnly' })
+})
+
+describe('products that share a name or a code', () => {
+  test.each([
+    ['SKUs', { sku: 'A1' }, 'Tea,B2,'],
+    ['barcodes', { barcode: '8934567000017' }, 'Tea,,8934567000024'],
+  ])('adds a row of the same name when the %s differ', async (_, codes, row) => {
+    const context = await openTestStore()
+    await addProduct(context, { name: 'Tea', ...codes })
+    expect(await planCsv(context, `Name,SKU,Barcode,Price\n${row},1`)).toMatchObject({
+      additions: [{ imported: { name: 'Tea' } }],
+      updates: [],
+    })
+  })
+
+  test('updates neither of two products that a row matches equally well', async () => {
+    const context = await openTestStore()
+    await addProduct(context, { name: 'Tea', sku: 'A1' })
+    await addProduct(context, { name: 'Tea', sku: 'B2' })
+    expect(await planCsv(context, 'Name,Price\nTea,1')).toMatchObject({
+      additions: [],
+      updates: [],
+      ambiguous: [{ rowNumber: 2 }],
+    })
+  })
+
+  test('tells apart two products with one barcode by their names', async () => {
+    const context = await openTestStore()
+    await addProduct(context, { name: 'Beer, can', barcode: '123' })
+    await addProduct(context, { name: 'Beer, case', barcode: '123' })
+    const { updates } = await planCsv(context, 'Name;Barcode;Price\nBeer, case;123;1')
+    expect(updates).toMatchObject([{ existing: { name: 'Beer, case' } }])
+  })
+
+  test('prefers an active product to an archived one', async () => {
+    const context = await openTestStore()
+    const { id: productId } = await addProduct(context, { name: 'Tea' })
+    await setProductArchived(context, { productId, archived: true })
+    const { id } = await addProduct(context, { name: 'Tea' })
+    const { updates } = await planCsv(context, 'Name,Price\nTea,1')
+    expect(updates).toMatchObject([{ existing: { id } }])
+  })
 })

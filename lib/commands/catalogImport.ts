@@ -103,9 +103,6 @@ export async function importCatalog(
     const chunk = writes.slice(start, start + PRODUCTS_PER_COMMIT)
     await runCommand(context, async (scope) => {
       for (const { stage } of chunk) await stage(scope)
-      // A negative opening stock is not a fall in stock, so it raises no alert.
-      const { events } = scope.transaction
-      events.splice(0, events.length, ...events.filter(({ type }) => type !== 'stockBecameLow'))
     })
     onProgress?.(start + chunk.length)
     await yieldToEventLoop()

@@ -27,6 +27,8 @@ export type ImportPlan = {
   unchangedCount: number
   /** New products for which the catalog has no room. */
   overflow: ImportedProduct[]
+  /** Rows that match several products equally well, and so update none. */
+  ambiguous: ImportedProduct[]
 }
 
 const IMPORT_FIELDS: ImportField[] = [...productInputSchema.keyof().options, 'archived']
@@ -41,48 +43,88 @@ export function getMatchKeys(values: ImportValues) {
   }
 }
 
+type MatchKeys = ReturnType<typeof getMatchKeys>
+type Candidate = { product: Product; keys: MatchKeys }
+
+/** Two items with one name are different products if their SKUs or their barcodes differ. */
+function haveDifferentCodes(a: MatchKeys, b: MatchKeys): boolean {
+  return (['sku', 'barcode'] as const).some(
+    (code) => a[code] !== '' && b[code] !== '' && a[code] !== b[code],
+  )
+}
+
+/** Narrows products that share a key by the row's other keys, and then to the active ones. */
+function narrowCandidates(candidates: Candidate[], rowKeys: MatchKeys): Candidate[] {
+  const preferences = [
+    ({ keys }: Candidate) => rowKeys.barcode !== '' && keys.barcode === rowKeys.barcode,
+    ({ keys }: Candidate) => keys.name === rowKeys.name,
+    ({ product }: Candidate) => !product.archived,
+  ]
+  return preferences.reduce(
+    (remaining, isPreferred) =>
+      remaining.some(isPreferred) ? remaining.filter(isPreferred) : remaining,
+    candidates,
+  )
+}
+
+function groupCandidates(candidates: Iterable<Candidate>, keyName: keyof MatchKeys) {
+  const groups = new Map<string, Set<Candidate>>()
+  for (const candidate of candidates) {
+    const key = candidate.keys[keyName]
+    if (key !== '') groups.set(key, (groups.get(key) ?? new Set<Candidate>()).add(candidate))
+  }
+  return groups
+}
+
 /**
  * Pairs each row with at most one product, by SKU, then barcode, then name. Identical pairs are
  * taken first, so that products which share a code keep their own rows.
  */
-function matchProducts(
-  importedProducts: readonly ImportedProduct[],
-  catalog: readonly Product[],
-): Map<ImportedProduct, Product> {
-  const matches = new Map<ImportedProduct, Product>()
-  const unmatchedProducts = new Map(catalog.map((product) => [product, getMatchKeys(product)]))
-  const unmatchedRows = new Map(importedProducts.map((row) => [row, getMatchKeys(row)]))
+function matchProducts(importedProducts: readonly ImportedProduct[], catalog: readonly Product[]) {
+  const matches = new Map<ImportedProduct, Product | 'ambiguous'>()
+  const unmatched = new Set(catalog.map((product) => ({ product, keys: getMatchKeys(product) })))
+  const rows = importedProducts.map((row) => ({ row, rowKeys: getMatchKeys(row) }))
 
   for (const keyName of ['allValues', 'sku', 'barcode', 'name'] as const) {
-    const candidatesByKey = new Map<string, Product[]>()
-    for (const [product, { [keyName]: key }] of unmatchedProducts) {
-      if (key === '') continue
-      const candidates = candidatesByKey.get(key) ?? []
-      candidates.push(product)
-      candidatesByKey.set(key, candidates)
-    }
-    for (const [row, { [keyName]: key }] of unmatchedRows) {
-      const product = candidatesByKey.get(key)?.shift()
-      if (!product) continue
-      matches.set(row, product)
-      unmatchedRows.delete(row)
-      unmatchedProducts.delete(product)
+    const groups = groupCandidates(unmatched, keyName)
+    for (const { row, rowKeys } of rows) {
+      const group = groups.get(rowKeys[keyName])
+      if (!group || matches.has(row)) continue
+      const [best, secondBest] = narrowCandidates(
+        [...group].filter(({ keys }) => keyName !== 'name' || !haveDifferentCodes(keys, rowKeys)),
+        rowKeys,
+      )
+      if (!best) continue
+      if (secondBest && keyName !== 'allValues') {
+        matches.set(row, 'ambiguous')
+        continue
+      }
+      matches.set(row, best.product)
+      group.delete(best)
+      unmatched.delete(best)
     }
   }
   return matches
 }
 
-/** `catalog` lists active products before archived ones, which makes them the preferred match. */
 export function planImport(
   importedProducts: readonly ImportedProduct[],
   catalog: readonly Product[],
   { freeCapacity, createId }: { freeCapacity: number; createId: () => string },
 ): ImportPlan {
   const matches = matchProducts(importedProducts, catalog)
-  const plan: ImportPlan = { additions: [], updates: [], unchangedCount: 0, overflow: [] }
+  const plan: ImportPlan = {
+    additions: [],
+    updates: [],
+    unchangedCount: 0,
+    overflow: [],
+    ambiguous: [],
+  }
   for (const imported of importedProducts) {
     const existing = matches.get(imported)
-    if (existing) {
+    if (existing === 'ambiguous') {
+      plan.ambiguous.push(imported)
+    } else if (existing) {
       const changedFields = imported.providedFields.filter(
         (field) => imported[field] !== existing[field],
       )

@@ -3,10 +3,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useId, useState } from 'react'
 import { importCatalog, planCatalogImport } from '../commands/catalogImport'
-import type { ImportPlan } from '../domain/importPlan'
+import type { ImportedProduct, ImportPlan } from '../domain/importPlan'
 import { parseCatalogRows } from '../import/catalogRows'
 import type { CatalogTable, readCatalogTable } from '../import/catalogTable'
-import type { RejectedRow } from '../import/rowRejection'
+import type { RejectedRow, RejectionReason } from '../import/rowRejection'
 import { assertFileSize } from '../import/sheet'
 import { useDevice } from '../services'
 import { useStore, useStoreSession } from './storeSession'
@@ -35,6 +35,10 @@ export function usePickCatalog() {
   })
 }
 
+function rejectProducts(products: ImportedProduct[], reason: RejectionReason): RejectedRow[] {
+  return products.map(({ rowNumber, name }) => ({ rowNumber, name, reason }))
+}
+
 /** Computed once for each mount, so `table` must not change while the caller is mounted. */
 export function useImportPreview(table: CatalogTable) {
   const session = useStoreSession()
@@ -44,12 +48,12 @@ export function useImportPreview(table: CatalogTable) {
     queryFn: async (): Promise<ImportPreview> => {
       const parsed = await parseCatalogRows(table, { currency, defaultTaxCategory: category })
       const plan = await planCatalogImport(session, parsed.products)
-      const overflowRows = plan.overflow.map(({ rowNumber, name }): RejectedRow => ({
-        rowNumber,
-        name,
-        reason: 'catalogFull',
-      }))
-      return { plan, rejectedRows: [...parsed.rejectedRows, ...overflowRows] }
+      const rejectedRows = [
+        ...parsed.rejectedRows,
+        ...rejectProducts(plan.ambiguous, 'ambiguousMatch'),
+        ...rejectProducts(plan.overflow, 'catalogFull'),
+      ]
+      return { plan, rejectedRows: rejectedRows.sort((a, b) => a.rowNumber - b.rowNumber) }
     },
     gcTime: 0,
   })

@@ -179,3 +179,19 @@ test('reads shared and rich text from the first worksheet that holds a catalog',
   const { products } = await parseXlsx(new Uint8Array(await workbook.xlsx.writeBuffer()), 'USD')
   expect(products).toMatchObject([{ rowNumber: 5, name: 'Tea & milk', price: 1999 }])
 })
+
+describe('a full Loyverse export in Spanish', () => {
+  const text = [
+    'Handle,REF,Nombre,Opción 1 nombre,Opción 1 valor,Precio por defecto,Coste,Codigo de barras,REF del componente,Cantidad del componente,Seguir el Inventario,Disponible [S],Precio [S],En inventario [S],Existencias bajas [S]',
+    'menu,1,Menú,,,2.50,1.00,,7,1.000,N,Y,,,',
+    ',,,,,,,,8,2.000,,,,,',
+  ].join('\n')
+
+  test('takes the default price when the shop has none', async () => {
+    expect((await parseCsv(text, 'EUR')).products).toMatchObject([{ price: 250 }])
+  })
+
+  test('skips the component rows of a composite item', async () => {
+    expect((await parseCsv(text, 'EUR')).rejectedRows).toEqual([])
+  })
+})

@@ -5,7 +5,6 @@ import { getMatchKeys, type ImportedProduct } from '../domain/importPlan'
 import { MAX_NAME_LENGTH } from '../domain/limits'
 import { yieldToEventLoop } from '../yieldToEventLoop'
 import type { CatalogTable } from './catalogTable'
-import { toHeaderKey } from './columns'
 import { findNumberConventions } from './numberConventions'
 import { readProductRow, readVariantLabel } from './productRow'
 import { RowReader } from './rowReader'
@@ -16,20 +15,15 @@ export type CatalogOptions = { currency: string; defaultTaxCategory?: TaxCategor
 export type ParsedCatalog = { products: ImportedProduct[]; rejectedRows: RejectedRow[] }
 
 const ROWS_PER_CHUNK = 250
-const TOTAL_KEYS = ['total', 'totals', 'grandtotal', 'tong', 'tongcong']
+/** Accents are significant: `Cộng` is a sum, and `Công` is labour. */
+const TOTAL_LABEL_PATTERN =
+  /^(?:(?:grand|sub)?[ -]?totals?|t[ổo]ng(?: (?:c[ộo]ng|số|tiền))?|cộng)\s*(?:[:(].*)?$/i
 
 function toHandleKey(handle = ''): string {
   return handle
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\p{P}+$/u, '')
-}
-
-/** A second header line, such as `(VND)` under Price, has no name and no number. */
-function isUnitsRow({ rows, mapping }: CatalogTable, row: SheetRow): boolean {
-  if (row !== rows[0] || mapping.name?.some((column) => getCellText(row.cells[column])))
-    return false
-  return !row.cells.some((cell) => /\d/.test(getCellText(cell)))
 }
 
 function isRepeatedHeader({ headers, mapping }: CatalogTable, { cells }: SheetRow): boolean {
@@ -39,9 +33,26 @@ function isRepeatedHeader({ headers, mapping }: CatalogTable, { cells }: SheetRo
   )
 }
 
-function isTotalRow({ rows, layout }: CatalogTable, row: SheetRow): boolean {
-  if (row !== rows.at(-1) || layout === 'tillbook') return false
-  return TOTAL_KEYS.includes(toHeaderKey(row.cells.find((cell) => getCellText(cell) !== '')))
+/** A product that is called `Total` is told from a total by its code. */
+function isTotalRow({ mapping, layout }: CatalogTable, { cells }: SheetRow): boolean {
+  const labelColumn = cells.findIndex((cell) => getCellText(cell) !== '')
+  const label = getCellText(cells[labelColumn]).normalize('NFC')
+  if (layout === 'tillbook' || !TOTAL_LABEL_PATTERN.test(label)) return false
+  const codeColumns = [...(mapping.sku ?? []), ...(mapping.barcode ?? [])]
+  return codeColumns.every((column) => column === labelColumn || !getCellText(cells[column]))
+}
+
+/** Loyverse lists the further parts of a composite item in rows that fill no product column. */
+function isComponentRow({ mapping, layout }: CatalogTable, { cells }: SheetRow): boolean {
+  if (layout !== 'loyverse') return false
+  return Object.values(mapping).every((columns = []) =>
+    columns.every((column) => !getCellText(cells[column])),
+  )
+}
+
+function isSkippedRow(table: CatalogTable, row: SheetRow): boolean {
+  const isFinalTotal = row === table.rows.at(-1) && isTotalRow(table, row)
+  return isFinalTotal || isRepeatedHeader(table, row) || isComponentRow(table, row)
 }
 
 /** An unquoted delimiter, as in `Tea,2,50`, shifts a row's cells beyond the header. */
@@ -100,7 +111,7 @@ export async function parseCatalogRows(
 
   for (const [index, row] of table.rows.entries()) {
     if (index % ROWS_PER_CHUNK === ROWS_PER_CHUNK - 1) await yieldToEventLoop()
-    if (isUnitsRow(table, row) || isRepeatedHeader(table, row) || isTotalRow(table, row)) continue
+    if (isSkippedRow(table, row)) continue
     const { rowNumber, cells } = row
     const reader = new RowReader(cells, format)
 
@@ -111,6 +122,7 @@ export async function parseCatalogRows(
     const variantLabel = readVariantLabel(reader, layout)
     const name = itemName && variantLabel ? `${itemName} (${variantLabel})` : itemName
     try {
+      if (isTotalRow(table, row)) throw new RowError({ reason: 'totalRow' })
       assertNoExtraCells(table, row)
       products.push(readProductRow(reader, { rowNumber, name, layout, defaultTaxCategory }))
     } catch (error) {

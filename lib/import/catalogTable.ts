@@ -17,6 +17,7 @@ import {
   getCellText,
   MAX_LEADING_ROWS,
   MAX_PRODUCT_ROWS,
+  type Cell,
   type SheetRow,
 } from './sheet'
 import { readXlsxRows } from './xlsxReader'
@@ -26,6 +27,8 @@ export type CatalogFile = { fileName: string; fileBytes: Uint8Array }
 export type CatalogTable = {
   /** One for each column. Empty where the column, or the whole file, has no header. */
   headers: string[]
+  /** The filled cells above the header. */
+  titles: string[]
   rows: SheetRow[]
   mapping: ColumnMapping
   layout: CatalogLayout
@@ -58,20 +61,61 @@ function findFirstTableRow(rows: SheetRow[]): number {
   return filledCounts.findIndex((count) => count > Math.max(...filledCounts) / 2)
 }
 
-function buildTable(sheetRows: SheetRow[], { isDelimited = false } = {}): CatalogTable {
-  const tableRows = sheetRows.slice(Math.max(0, findFirstTableRow(sheetRows)))
-  const firstCells = tableRows[0]?.cells ?? []
+/** A second header line, such as `(VND)` or `Wholesale, Retail` under Price, has no name and no amount. */
+function isSubheader(headerCells: Cell[], { cells }: SheetRow): boolean {
+  const [nameColumn] = recognizeColumns(headerCells).name ?? []
+  if (nameColumn === undefined || getCellText(cells[nameColumn]) !== '') return false
+  return !cells.some((cell) => /^[^(]*\d/.test(getCellText(cell)))
+}
+
+/** A header that is merged over several columns has its text in the first of them. */
+function joinHeaderLines(headers: string[], subheaderCells: Cell[]): string[] {
+  return headers.map((header, column) => {
+    const qualifier = getCellText(subheaderCells[column]).replace(/^\(|\)$/g, '')
+    if (qualifier === '') return header
+    const mergedHeader = headers
+      .slice(0, column + 1)
+      .filter(Boolean)
+      .at(-1)
+    return mergedHeader ? `${mergedHeader} (${qualifier})` : qualifier
+  })
+}
+
+function splitHeader(tableRows: SheetRow[]): Pick<CatalogTable, 'headers' | 'rows'> {
+  const [firstRow, secondRow] = tableRows
+  const firstCells = firstRow?.cells ?? []
   const hasHeader =
     countRecognizedColumns(firstCells) > 0 ||
     !firstCells.some((cell) => AMOUNT_PATTERN.test(getCellText(cell)))
-  const rows = hasHeader ? tableRows.slice(1) : tableRows
   const columnCount = tableRows.reduce((count, { cells }) => Math.max(count, cells.length), 0)
-  const headers = Array.from({ length: columnCount }, (_, index) =>
-    hasHeader ? getCellText(firstCells[index]) : '',
-  )
-  const mapping = { ...recognizeLoyverseColumns(headers, rows), ...recognizeColumns(headers) }
-  const delimitedColumnCount = isDelimited && hasHeader ? firstCells.length : null
-  return { headers, rows, mapping, layout: recognizeLayout(headers, mapping), delimitedColumnCount }
+  if (!hasHeader) return { headers: Array<string>(columnCount).fill(''), rows: tableRows }
+
+  const headers = Array.from({ length: columnCount }, (_, index) => getCellText(firstCells[index]))
+  return secondRow && isSubheader(firstCells, secondRow)
+    ? { headers: joinHeaderLines(headers, secondRow.cells), rows: tableRows.slice(2) }
+    : { headers, rows: tableRows.slice(1) }
+}
+
+function buildTable(sheetRows: SheetRow[], { isDelimited = false } = {}): CatalogTable {
+  const firstRowIndex = Math.max(0, findFirstTableRow(sheetRows))
+  const { headers, rows } = splitHeader(sheetRows.slice(firstRowIndex))
+  const titles = sheetRows
+    .slice(0, firstRowIndex)
+    .flatMap(({ cells }) => cells.map(getCellText).filter(Boolean))
+  const loyverseMapping = recognizeLoyverseColumns(headers, rows)
+  const mapping = { ...loyverseMapping, ...recognizeColumns(headers) }
+  // Only the order of the columns identifies a translated `Default price`.
+  if (loyverseMapping)
+    mapping.price = [...new Set([...(mapping.price ?? []), ...loyverseMapping.price])]
+  const headerCellCount = sheetRows[firstRowIndex]?.cells.length ?? 0
+  return {
+    headers,
+    titles,
+    rows,
+    mapping,
+    layout: recognizeLayout(headers, mapping),
+    delimitedColumnCount: isDelimited && headers.some(Boolean) ? headerCellCount : null,
+  }
 }
 
 async function readTable({ fileName, fileBytes }: CatalogFile): Promise<CatalogTable> {

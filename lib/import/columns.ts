@@ -54,6 +54,8 @@ const HEADER_KEYS: Record<ColumnField, string> = {
   isActive: `dangkinhdoanh`,
 }
 
+const RETAIL_QUALIFIER_PATTERN = /^(?:retail|sell|sale|le|ban(?!si|buon))/
+
 /** Ignores case, accents, spacing and punctuation. Every number becomes `#`. */
 export function toHeaderKey(cell: Cell | undefined): string {
   return normalizeSearchText(getCellText(cell))
@@ -72,14 +74,35 @@ function findColumns(keysByColumn: string[][], expectedKey: string): number[] {
   return keysByColumn.flatMap((keys, index) => (keys.some(isMatch) ? [index] : []))
 }
 
+/**
+ * Picks one of several columns that share `key`, such as `Price (wholesale)` and `Price (retail)`.
+ * Returns none when the headers do not decide, so that the user assigns the column.
+ */
+function choosePriceColumn(keysByColumn: string[][], columns: number[], key: string): number[] {
+  const filterColumns = (isMatch: (fullKey: string) => boolean) =>
+    columns.filter((column) => isMatch(keysByColumn[column]?.[0] ?? ''))
+  const candidateLists = [
+    columns,
+    filterColumns((fullKey) => fullKey === key),
+    filterColumns((fullKey) => RETAIL_QUALIFIER_PATTERN.test(fullKey.slice(key.length))),
+  ]
+  return candidateLists.find(({ length }) => length === 1) ?? []
+}
+
 export function recognizeColumns(header: readonly Cell[]): ColumnMapping {
   const keysByColumn = Array.from(header, listHeaderKeys)
+  // Loyverse repeats its price column for each shop, and the first shop's applies.
+  const isLoyverse = findColumns(keysByColumn, 'handle').length > 0
   const mapping: ColumnMapping = {}
   for (const field of Object.keys(HEADER_KEYS) as ColumnField[]) {
     for (const expectedKey of HEADER_KEYS[field].split(/\s+/)) {
       const columns = findColumns(keysByColumn, expectedKey)
       if (columns.length === 0) continue
-      mapping[field] = field === 'variant' ? columns : columns.slice(0, 1)
+      const hasPriceChoice = field === 'price' && !isLoyverse
+      const chosenColumns = hasPriceChoice
+        ? choosePriceColumn(keysByColumn, columns, expectedKey)
+        : columns.slice(0, field === 'variant' ? undefined : 1)
+      if (chosenColumns.length > 0) mapping[field] = chosenColumns
       break
     }
   }

@@ -30,7 +30,7 @@ function isYesNoColumn(rows: readonly SheetRow[], index: number): boolean {
 export function recognizeLoyverseColumns(
   header: readonly Cell[],
   rows: readonly SheetRow[],
-): ColumnMapping | null {
+): (ColumnMapping & { price: number[] }) | null {
   const headers = Array.from(header, getCellText)
   const shopColumns = listFirstShopColumns(headers)
   const [price, onHand, lowStockAt] = shopColumns.slice(shopColumns.length > 3 ? 1 : 0)
@@ -49,15 +49,18 @@ export function recognizeLoyverseColumns(
 
   const hasCompositeColumns = tracksStock - Math.max(...variant) > 2 + COMPOSITE_COLUMN_COUNT
   const barcode = tracksStock - 1 - (hasCompositeColumns ? COMPOSITE_COLUMN_COUNT : 0)
+  const cost = barcode - 1
+  // An export of several shops has `Default price` between the options and Cost.
+  const hasDefaultPrice = cost - Math.max(...variant) === 2
   return {
     handle: [handle],
     sku: [handle + 1],
     name: [name],
     variant,
-    cost: [barcode - 1],
+    cost: [cost],
     barcode: [barcode],
     tracksStock: [tracksStock],
-    price: [price],
+    price: hasDefaultPrice ? [price, cost - 1] : [price],
     onHand: [onHand],
     lowStockAt: [lowStockAt],
   }

@@ -2,6 +2,7 @@
 
 import { parseMoneyInput } from '../domain/amountInput'
 import { getMinorUnitDigits } from '../domain/currency'
+import { parseDongShorthand } from './amountShorthand'
 import { getCellText, type Cell } from './sheet'
 
 export type DecimalSeparator = '.' | ','
@@ -68,20 +69,35 @@ function scaleNumber(value: number, digits: number): number {
   return Number((value * 10 ** digits).toPrecision(14))
 }
 
-/** Returns minor units, with a fraction if the cell has more decimals than `currency`, or null. */
-export function parseAmountCell(
-  cell: Cell,
-  currency: string,
-  decimalSeparator: DecimalSeparator | null,
+type AmountFormat = {
+  currency: string
+  decimalSeparator: DecimalSeparator | null
+  /** 1000 for a column that is in thousands. */
+  multiplier: number
+}
+
+function parseAmountText(
+  text: string,
+  { currency, decimalSeparator }: AmountFormat,
 ): number | null {
-  const digits = getMinorUnitDigits(currency)
-  if (typeof cell === 'number') return cell < 0 ? null : scaleNumber(cell, digits)
-  const text = getNumberText(cell)
   if (decimalSeparator === null && AMBIGUOUS_PATTERN.test(text)) {
     return parseMoneyInput(text, currency)
   }
   const value = parseUnsignedNumber(text, decimalSeparator)
-  return value === null ? parseMoneyInput(text, currency) : scaleNumber(value, digits)
+  if (value === null) return parseMoneyInput(text, currency)
+  return scaleNumber(value, getMinorUnitDigits(currency))
+}
+
+/** Returns minor units, with a fraction if the cell has more decimals than the currency, or null. */
+export function parseAmountCell(cell: Cell, format: AmountFormat): number | null {
+  const { currency, multiplier } = format
+  if (typeof cell === 'number') {
+    return cell < 0 ? null : scaleNumber(cell * multiplier, getMinorUnitDigits(currency))
+  }
+  const text = getNumberText(cell)
+  const amount = parseAmountText(text, format)
+  if (amount !== null) return scaleNumber(amount * multiplier, 0)
+  return currency === 'VND' ? parseDongShorthand(text) : null
 }
 
 /** Returns signed thousandths, or null. */

@@ -1,6 +1,7 @@
 // Decides from the whole file how its ambiguous numbers, such as `1.200`, are read.
 
 import { getMinorUnitDigits } from '../domain/currency'
+import { findAmountMultiplier } from './amountShorthand'
 import type { CatalogTable } from './catalogTable'
 import type { ColumnField } from './columns'
 import {
@@ -10,10 +11,11 @@ import {
 } from './numberCells'
 import { getCellText, type Cell } from './sheet'
 
-/** Null where the file does not show its separator. */
+/** A separator is null where the file does not show it. */
 export type NumberConventions = {
   amountSeparator: DecimalSeparator | null
   quantitySeparator: DecimalSeparator | null
+  multipliers: Record<'price' | 'cost', number>
 }
 
 function listFilledCells({ rows, mapping }: CatalogTable, fields: ColumnField[]): Cell[] {
@@ -30,11 +32,17 @@ function findFixedSeparator(cells: Cell[], candidates: DecimalSeparator[]) {
   )
 }
 
+function findMultiplier({ headers, titles, mapping }: CatalogTable, field: ColumnField): number {
+  const [column = -1] = mapping[field] ?? []
+  return findAmountMultiplier(headers[column] ?? '', titles)
+}
+
 export function findNumberConventions(table: CatalogTable, currency: string): NumberConventions {
   const amountCells = listFilledCells(table, ['price', 'cost'])
   const onHandCells = listFilledCells(table, ['onHand'])
   const digits = getMinorUnitDigits(currency)
   const amountSeparator = findDecimalSeparator(amountCells)
+  const impliedSeparator = digits < 3 ? inferSeparatorFromAmounts(amountCells) : null
   const loyverseSeparator =
     table.layout === 'loyverse' ? (findFixedSeparator(onHandCells, ['.', ',']) ?? '.') : null
   return {
@@ -43,9 +51,12 @@ export function findNumberConventions(table: CatalogTable, currency: string): Nu
     quantitySeparator:
       findDecimalSeparator(listFilledCells(table, ['onHand', 'lowStockAt'])) ??
       loyverseSeparator ??
+      // One mistyped price, such as `38.5` in đồng, must not outweigh the prices that group digits.
+      (digits === 0 ? impliedSeparator : null) ??
       amountSeparator ??
-      (digits < 3 ? inferSeparatorFromAmounts(amountCells) : null) ??
+      impliedSeparator ??
       findFixedSeparator(onHandCells, ['.']) ??
       null,
+    multipliers: { price: findMultiplier(table, 'price'), cost: findMultiplier(table, 'cost') },
   }
 }

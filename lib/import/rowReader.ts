@@ -16,6 +16,9 @@ export type RowFormat = NumberConventions & {
 
 /** What people and spreadsheets write in a cell that has no value. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|#?n\/?a|null|none|nan)$/i
+const MISSING_CODE_PATTERN = /^(?:0|không(?: có)?|chưa có)$/i
+/** A product has one barcode, so the first of a list is kept. */
+const BARCODE_LIST_PATTERN = /^(\d{8,14})(?: ?[,;|/] ?\d{8,14})+$/
 const SCIENTIFIC_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i
 /** A spreadsheet keeps 15 digits, and a code saved once as `8.93E+12` ends in zeros. */
 const ROUNDED_CODE_PATTERN = /^\d{16,}$|^(?=\d{12})[1-9]\d{0,5}0+$/
@@ -49,22 +52,30 @@ export class RowReader {
     if (typeof cell === 'string' && this.format.isVerbatim) return this.cleanText(cell)
     // `'0123` and `="0123"` are how people keep a spreadsheet from dropping zeros.
     const code = this.cleanText(cell).replace(/^'|^="(.*)"$|^(\d+)[.,]0$/, '$1$2')
+    if (MISSING_CODE_PATTERN.test(code)) return undefined
     const isNumeric = typeof cell === 'number'
     if (SCIENTIFIC_PATTERN.test(code) || (isNumeric && ROUNDED_CODE_PATTERN.test(code))) {
       throw this.createError('damagedCode', field)
     }
-    if (field === 'barcode' && GROUPED_CODE_PATTERN.test(code)) return code.replace(/\D/g, '')
+    if (field === 'sku') return code
+    if (GROUPED_CODE_PATTERN.test(code)) return code.replace(/\D/g, '')
     // A numeric cell cannot hold the leading zeros of a UPC-A.
-    const isShortenedUpc =
-      isNumeric && field === 'barcode' && /^\d{10,11}$/.test(code) && hasValidCheckDigit(code)
-    return isShortenedUpc ? code.padStart(UPC_LENGTH, '0') : code
+    const isShortenedUpc = isNumeric && /^\d{10,11}$/.test(code) && hasValidCheckDigit(code)
+    return isShortenedUpc
+      ? code.padStart(UPC_LENGTH, '0')
+      : code.replace(BARCODE_LIST_PATTERN, '$1')
   }
 
   /** A cost is often an average and is rounded. A price must be exact. */
   readAmount(field: 'price' | 'cost'): number | undefined {
     const [cell] = this.listCells(field)
     if (cell === undefined) return undefined
-    const amount = parseAmountCell(cell, this.format.currency, this.format.amountSeparator)
+    const { currency, amountSeparator, multipliers } = this.format
+    const amount = parseAmountCell(cell, {
+      currency,
+      decimalSeparator: amountSeparator,
+      multiplier: multipliers[field],
+    })
     if (amount === null) throw this.createError('invalidAmount', field)
     if (amount > MAX_AMOUNT) throw this.createError('numberTooLarge', field)
     if (field === 'price' && !Number.isInteger(amount)) {
@@ -97,7 +108,7 @@ export class RowReader {
     throw this.createError('invalidChoice', field)
   }
 
-  createError(reason: RejectionReason, field: ColumnField): RowError {
+  private createError(reason: RejectionReason, field: ColumnField): RowError {
     return new RowError({ reason, field, value: this.readText(field) })
   }
 

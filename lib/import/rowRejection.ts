@@ -15,6 +15,8 @@ export type RejectionReason =
   | 'numberTooLarge'
   | 'extraCells'
   | 'duplicateRow'
+  | 'totalRow'
+  | 'ambiguousMatch'
   | 'catalogFull'
 
 export type RejectedRow = {

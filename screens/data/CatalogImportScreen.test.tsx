@@ -1,12 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { readActiveProducts } from '../../lib/database/queries/products'
 import { createMemoryStorage } from '../../testing/memoryStorage'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton } from '../../testing/screenSteps'
 import { addProduct, openTestStore } from '../../testing/testStore'
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function pickCsv(context, text: string, byteCount = text.length) {
   const { device } = await renderScreen(context, 'CatalogImport')
@@ -73,4 +70,12 @@ test('shows a failed write and lets the import be retried', async () => {
   await screen.findByText(/Free some space/)
   await pressButton('Import 1 product')
   expect(await screen.findByText('Import finished')).toBeOnTheScreen()
+})
+
+test('previews a row that matches two products as rejected', async () => {
+  const context = await openTestStore()
+  await addProduct(context, { name: 'Tea', sku: 'A1' })
+  await addProduct(context, { name: 'Tea', sku: 'B2' })
+  await pickCsv(context, 'Name,Price\nTea,5000')
+  expect(await screen.findByText(/Several of your products match this row/)).toBeOnTheScreen()
 })

@@ -1,10 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton } from '../../testing/screenSteps'
 import { actAsStaff, addCustomer, openTestStore, sellOnCredit } from '../../testing/testStore'
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 test('saves the files of the chosen year', async () => {
   const context = await openTestStore({ store: { name: 'Mai' } })

@@ -1,4 +1,4 @@
-// The rows of the import preview: a new product, a changed one and a rejected one.
+// Two kinds of row in the import preview: a changed product and a rejected row.
 
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'

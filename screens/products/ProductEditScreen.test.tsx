@@ -1,16 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { setProductArchived } from '../../lib/commands/products'
 import { readActiveProducts, readProduct } from '../../lib/database/queries/products'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton, pressButtonTwice } from '../../testing/screenSteps'
 import { actAsStaff, addProduct, openTestStore, sellProduct } from '../../testing/testStore'
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function saveForm() {
   await pressButton('Save')
@@ -35,12 +28,10 @@ async function openProduct(fields = {}, options = {}) {
 test('creates one product with its opening stock when Save is tapped twice', async () => {
   const context = await openTestStore()
   await renderScreen(context, 'ProductEdit')
-  await fillField('Name', 'Gạo')
-  await fillField('Price', '11.000')
-  await fillField('On hand', '1,5')
-  const saveButton = screen.getByRole('button', { name: 'Save' })
-  fireEvent.press(saveButton)
-  fireEvent.press(saveButton)
+  await enterText('Name', 'Gạo')
+  await enterText('Price', '11.000')
+  await enterText('On hand', '1,5')
+  await pressButtonTwice('Save')
   await screen.findByText('Gạo saved')
 
   const items = await context.database.read(readActiveProducts)
@@ -50,7 +41,7 @@ test('creates one product with its opening stock when Save is tapped twice', asy
 
 test('blocks an empty name and a negative price with inline errors', async () => {
   await renderScreen(await openTestStore(), 'ProductEdit')
-  await fillField('Price', '-5')
+  await enterText('Price', '-5')
   await pressButton('Save')
   expect(await screen.findByText('Enter a name')).toBeOnTheScreen()
   expect(screen.getByText(/without a minus sign/)).toBeOnTheScreen()
@@ -58,14 +49,14 @@ test('blocks an empty name and a negative price with inline errors', async () =>
 
 test('saves no price for a product that asks for it when sold', async () => {
   const { context, product } = await openProduct()
-  fireEvent(screen.getByLabelText('Ask for the price when sold'), 'valueChange', true)
+  await fireEventAsync(screen.getByLabelText('Ask for the price when sold'), 'valueChange', true)
   await saveForm()
   expect((await readView(context, product.id)).product.price).toBeNull()
 })
 
 test('keeps a sale made while the form was open when on-hand is untouched', async () => {
   const { context, product } = await openProduct({ onHandThousandths: 5000 })
-  await fillField('Name', 'Renamed')
+  await enterText('Name', 'Renamed')
   await act(() => sellProduct(context, product, 2000))
   await waitFor(() => expect(screen.getByLabelText('On hand')).toHaveDisplayValue('3'))
   await saveForm()
@@ -77,7 +68,7 @@ test('keeps a sale made while the form was open when on-hand is untouched', asyn
 
 test('corrects the stock to a changed on-hand quantity', async () => {
   const { context, product } = await openProduct({ onHandThousandths: 5000 })
-  await fillField('On hand', '8')
+  await enterText('On hand', '8')
   await saveForm()
   expect((await readView(context, product.id)).onHandThousandths).toBe(8000)
 })
@@ -93,20 +84,20 @@ test('fills the barcode from the camera', async () => {
   const { device } = await openProduct()
   await pressButton('Scan barcode')
   await waitFor(() => expect(device.scanner.ScannerView).toHaveBeenCalled())
-  act(() => device.scanner.ScannerView.mock.lastCall[0].onCodes(['8934567000017']))
+  await act(async () => device.scanner.ScannerView.mock.lastCall[0].onCodes(['8934567000017']))
   expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue('8934567000017')
 })
 
 test('asks for notification permission when a low-stock alert is set', async () => {
   const { device } = await openProduct()
-  await fillField('Low-stock alert at', '3')
+  await enterText('Low-stock alert at', '3')
   await saveForm()
   expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1)
 })
 
 test('asks before discarding edits', async () => {
   await openProduct()
-  await fillField('Name', 'Renamed')
+  await enterText('Name', 'Renamed')
   await pressButton('Back')
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
 })
@@ -142,4 +133,35 @@ test('shows staff another member’s product without Save or Delete', async () =
   await renderScreen(actAsStaff(context), 'ProductEdit', { params: { productId } })
   await screen.findByRole('button', { name: /Receive stock/ })
   expect(screen.queryByRole('button', { name: /Save|Delete/ })).toBeNull()
+})
+
+describe('in the middle of a sale', () => {
+  async function openFromSale(params) {
+    const context = await openTestStore()
+    await renderScreen(context, 'ProductEdit', { params: { ...params, returnsToSale: true } })
+    return context
+  }
+
+  test.each([
+    ['Name', { barcode: '8934567000017' }],
+    ['Price', { name: 'Tea' }],
+  ])('opens the keyboard on %s when given %j', async (label, params) => {
+    await openFromSale(params)
+    expect(await screen.findByLabelText(label)).toHaveProp('autoFocus', true)
+  })
+
+  test('saves with the price keyboard’s Done key', async () => {
+    const context = await openFromSale({ name: 'Tea' })
+    await enterText('Price', '5000')
+    await fireEventAsync(screen.getByLabelText('Price'), 'submitEditing')
+    await screen.findByRole('button', { name: 'Complete' })
+    expect(await context.database.read(readActiveProducts)).toMatchObject([
+      { product: { name: 'Tea', price: 5000 } },
+    ])
+  })
+})
+
+test('says that the quantity is incomplete during the first download', async () => {
+  await openProduct({}, { syncStatus: { download: {} } })
+  expect(screen.getByText(/incomplete/)).toBeOnTheScreen()
 })

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { ErrorBanner } from '../../components/Banner'
+import { Banner, ErrorBanner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { DiscardGuard } from '../../components/form/DiscardGuard'
 import { FormErrorSummary } from '../../components/form/FormErrorSummary'
@@ -68,7 +68,9 @@ export function ProductEditor({ view, navigation, route: { params = {} } }: Prod
         },
       },
     )
+  const submitForm = handleSubmit(submitProduct)
 
+  const firstEmptyField = params.name ? 'price' : 'name'
   const newTitle = params.returnsToSale ? 'products.edit.createTitle' : 'products.edit.newTitle'
   const footer = !isReadOnly && (
     <>
@@ -77,14 +79,25 @@ export function ProductEditor({ view, navigation, route: { params = {} } }: Prod
       <Button
         label={t('common.save')}
         isLoading={saving.isPending || saving.isSuccess}
-        onPress={handleSubmit(submitProduct)}
+        onPress={submitForm}
       />
     </>
   )
   return (
     <Screen title={t(view ? 'products.edit.title' : newTitle)} footer={footer}>
       {view && <ProductOverview view={view} isReadOnly={isReadOnly} />}
-      <ProductDetailFields control={control} isReadOnly={isReadOnly} />
+      {params.barcode ? (
+        <Banner
+          icon="barcode"
+          message={t('products.edit.newBarcode', { barcode: params.barcode })}
+        />
+      ) : null}
+      <ProductDetailFields
+        control={control}
+        isReadOnly={isReadOnly}
+        autoFocusField={view ? undefined : firstEmptyField}
+        onSubmitPrice={params.returnsToSale ? submitForm : undefined}
+      />
       <ProductStockFields control={control} isReadOnly={isReadOnly} isNew={!view} />
       <ProductCodeFields control={control} isReadOnly={isReadOnly} productId={productId} />
       {view && !isReadOnly && <ProductRemoval view={view} onRemoved={() => setIsRemoved(true)} />}

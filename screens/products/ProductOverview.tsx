@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '../../components/Banner'
+import { Banner, IncompleteHistoryBanner } from '../../components/Banner'
 import { RowCard } from '../../components/Card'
 import { ListRow } from '../../components/ListRow'
 import type { ProductView } from '../../lib/database/queries/products'
@@ -20,6 +20,7 @@ export function ProductOverview({ view, isReadOnly }: { view: ProductView; isRea
     <>
       {isReadOnly && <Banner icon="lock-outline" message={t('products.edit.readOnly')} />}
       {archived && <Banner icon="archive-outline" message={t('products.edit.isArchived')} />}
+      {tracksStock && <IncompleteHistoryBanner />}
       {view.isLow && (
         <Banner
           tone="warning"

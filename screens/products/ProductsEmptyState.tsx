@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, NoResultsState } from '../../components/EmptyState'
 import { useHasOwnerRole } from '../../lib/hooks/storeSession'
-import { isBarcodeQuery } from './productSearch'
+import { getPrefillParams } from './productSearch'
 
 export type ProductFilter = 'all' | 'lowStock' | 'archived'
 
@@ -14,14 +14,12 @@ export function ProductsEmptyState({ filter, query, onShowAll }: ProductsEmptySt
   const { t } = useTranslation()
   const navigation = useNavigation()
   const hasOwnerRole = useHasOwnerRole()
-  const searchText = query.trim()
   const showAllAction = { label: t('products.list.showAll'), onPress: onShowAll }
 
-  if (searchText !== '') {
-    const params = isBarcodeQuery(searchText) ? { barcode: searchText } : { name: searchText }
+  if (query.trim() !== '') {
     const createAction = {
       label: t('products.list.create'),
-      onPress: () => navigation.navigate('ProductEdit', params),
+      onPress: () => navigation.navigate('ProductEdit', getPrefillParams(query)),
     }
     return <NoResultsState query={query} action={filter === 'all' ? createAction : showAllAction} />
   }

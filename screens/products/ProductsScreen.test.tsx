@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { setProductArchived } from '../../lib/commands/products'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton } from '../../testing/screenSteps'
 import { actAsStaff, addProduct, openTestStore } from '../../testing/testStore'
 
 async function openCatalog(params?) {
@@ -17,13 +18,11 @@ async function openCatalog(params?) {
   await screen.findByText('Soap')
 }
 
-function searchFor(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Search name, SKU or barcode'), text)
-}
+const SEARCH_LABEL = 'Search name, SKU or barcode'
 
 test.each(['ca phe sua da', '0042563008123'])('finds a product by “%s”', async (text) => {
   await openCatalog()
-  searchFor(text)
+  await enterText(SEARCH_LABEL, text)
   await waitFor(() => expect(screen.queryByText('Soap')).toBeNull())
   expect(screen.getByText('Cà phê sữa đá')).toBeOnTheScreen()
 })
@@ -37,14 +36,14 @@ test('opens with only the low-stock products when asked to', async () => {
 test('lists an archived product only under its filter', async () => {
   await openCatalog()
   expect(screen.queryByText('Calendar')).toBeNull()
-  fireEvent.press(screen.getByRole('button', { name: 'Archived' }))
+  await pressButton('Archived')
   expect(await screen.findByText('Calendar')).toBeOnTheScreen()
 })
 
 test('offers to create the product that a search did not find', async () => {
   await openCatalog()
-  searchFor('Salt')
-  fireEvent.press(await screen.findByRole('button', { name: 'Create product' }))
+  await enterText(SEARCH_LABEL, 'Salt')
+  await pressButton('Create product')
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Salt')
 })
 

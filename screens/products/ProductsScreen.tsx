@@ -40,7 +40,6 @@ function useFilteredProducts(filter: ProductFilter, query: string) {
   return {
     data: matches && getStock && { matches, getStock },
     isError: queries.some(({ isError }) => isError),
-    refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
     counts: { all: activeQuery.data?.length, lowStock: lowStockItems?.length, archived: undefined },
   }
 }

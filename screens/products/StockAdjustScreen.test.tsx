@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { readMovementPage } from '../../lib/database/queries/stockMovements'
 import { renderScreen } from '../../testing/renderScreen'
+import { enterText, pressButton, pressButtonTwice, selectOption } from '../../testing/screenSteps'
 import { actAsStaff, addProduct, openTestStore } from '../../testing/testStore'
 
 async function openAdjustment({ isStaff = false, syncStatus = {} } = {}) {
   const context = await openTestStore()
   const { id: productId } = await addProduct(context, { name: 'Rice', onHandThousandths: 10_000 })
   await renderScreen(isStaff ? actAsStaff(context) : context, 'StockAdjust', { syncStatus })
-  fireEvent.press(await screen.findByRole('button', { name: /Rice/ }))
+  await pressButton(/Rice/)
   await screen.findByLabelText('Quantity received')
   return async () => {
     const { items } = await context.database.read((reader) =>
@@ -17,12 +18,10 @@ async function openAdjustment({ isStaff = false, syncStatus = {} } = {}) {
   }
 }
 
-function submitQuantity(reason: string, quantity: string) {
-  fireEvent.press(screen.getByRole('radio', { name: reason }))
-  fireEvent.changeText(screen.getByLabelText(/^Quantity/), quantity)
-  const saveButton = screen.getByRole('button', { name: 'Save' })
-  fireEvent.press(saveButton)
-  fireEvent.press(saveButton)
+async function submitQuantity(reason: string, quantity: string) {
+  await selectOption(reason)
+  await enterText(/^Quantity/, quantity)
+  await pressButtonTwice('Save')
 }
 
 test.each([
@@ -35,7 +34,7 @@ test.each([
   '%s of %s on a stock of 10, saved twice, leaves %s',
   async (reason, quantity, onHand, expected) => {
     const listMovements = await openAdjustment()
-    submitQuantity(reason, quantity)
+    await submitQuantity(reason, quantity)
     await screen.findByText(`Rice: ${onHand} on hand`)
     expect(await listMovements()).toEqual(expected)
   },
@@ -43,7 +42,7 @@ test.each([
 
 test('blocks a received quantity of zero', async () => {
   await openAdjustment()
-  submitQuantity('Receive', '0')
+  await submitQuantity('Receive', '0')
   expect(await screen.findByText('The quantity cannot be 0')).toBeOnTheScreen()
 })
 
@@ -55,4 +54,31 @@ test('offers staff no reason but receiving', async () => {
 test('offers no count during the first download', async () => {
   await openAdjustment({ syncStatus: { download: {} } })
   expect(screen.queryByRole('radio', { name: 'Count correction' })).toBeNull()
+})
+
+describe('the product picker', () => {
+  async function searchFor(text: string, options = {}) {
+    const context = await openTestStore()
+    await addProduct(context, { name: 'Rice', barcode: '8934567000017' })
+    await renderScreen(context, 'StockAdjust', options)
+    await screen.findByText('Rice')
+    await enterText('Search name, SKU or barcode', text)
+  }
+
+  test('opens the product of a scanned code', async () => {
+    await searchFor('8934567000017')
+    await fireEventAsync(screen.getByRole('searchbox'), 'submitEditing')
+    expect(await screen.findByLabelText('Quantity received')).toBeOnTheScreen()
+  })
+
+  test('offers to add a product with an unknown code', async () => {
+    await searchFor('8934567000024')
+    await pressButton('Add product')
+    expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue('8934567000024')
+  })
+
+  test('says that quantities are incomplete during the first download', async () => {
+    await searchFor('', { syncStatus: { download: {} } })
+    expect(screen.getByText(/incomplete/)).toBeOnTheScreen()
+  })
 })

@@ -43,10 +43,7 @@ export default function StockAdjustScreen({ navigation, route }: ScreenProps<'St
   if (productId === undefined) {
     return (
       <Screen title={title} layout="fill">
-        <StockProductPicker
-          onSelect={setProductId}
-          onAddProduct={() => navigation.navigate('ProductEdit')}
-        />
+        <StockProductPicker onSelect={setProductId} />
       </Screen>
     )
   }

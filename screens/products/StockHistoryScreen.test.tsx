@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton } from '../../testing/screenSteps'
 import { addProduct, openTestStore, sellProduct } from '../../testing/testStore'
 
 test('opens the invoice of a sale', async () => {
@@ -7,7 +8,7 @@ test('opens the invoice of a sale', async () => {
   const product = await addProduct(context, { onHandThousandths: 5000 })
   await sellProduct(context, product, 2000)
   await renderScreen(context, 'StockHistory', { params: { productId: product.id } })
-  fireEvent.press(await screen.findByRole('button', { name: /INV-/ }))
+  await pressButton(/INV-/)
   expect(await screen.findByText('Paid · Cash')).toBeOnTheScreen()
 })
 

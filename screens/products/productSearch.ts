@@ -6,7 +6,7 @@ import { findProductsByCode } from '../../lib/hooks/catalog'
 
 const BARCODE_PATTERN = /^\d{8,14}$/
 
-export function isBarcodeQuery(query: string): boolean {
+function isBarcodeQuery(query: string): boolean {
   return BARCODE_PATTERN.test(query.trim())
 }
 
@@ -19,4 +19,9 @@ export function searchCatalog(
   if (matches.length > 0 || !isBarcodeQuery(query)) return matches
   const products = new Set(findProductsByCode(items, query))
   return items.filter(({ product }) => products.has(product))
+}
+
+/** The Product Edit parameters that prefill a new product from a search without results. */
+export function getPrefillParams(query: string): { name?: string; barcode?: string } {
+  return isBarcodeQuery(query) ? { barcode: query.trim() } : { name: query.trim() }
 }

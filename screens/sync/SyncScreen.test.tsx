@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { createTestId, TEST_NOW } from '../../testing/factories'
 import { renderScreen } from '../../testing/renderScreen'
+import { pressButton } from '../../testing/screenSteps'
 import { openSyncedDevice } from '../../testing/syncDevice'
 import { buildInvoice, exhaustAttempts, makeSale } from '../../testing/syncFixtures'
 import { SyncServer } from '../../testing/syncServer'
 import { openTestStore } from '../../testing/testStore'
-
-function pressButton(name: string): Promise<void> {
-  return screen.findByRole('button', { name }).then(fireEvent.press)
-}
 
 async function renderWithStatus(syncStatus: object) {
   const mocks = await renderScreen(await openTestStore(), 'Sync', { syncStatus })

@@ -97,6 +97,9 @@ export const catalogImport = {
     numberTooLarge: '{{field}} “{{value}}” is too large.',
     extraCells: 'It has more cells than the header. Put quotes around text that has a separator.',
     duplicateRow: 'Same {{field}} as row {{value}}.',
+    totalRow: 'This looks like a total, not a product.',
+    ambiguousMatch:
+      'Several of your products match this row. Give it the SKU of the one that you mean.',
     catalogFull: 'A store can have at most 20,000 products.',
   },
   progress: 'Importing {{written}} of {{total}}…',

@@ -36,6 +36,7 @@ export const products = {
     codes: 'Codes',
     barcode: 'Barcode',
     sku: 'SKU',
+    newBarcode: 'New barcode {{barcode}}',
     codeInUse: '“{{name}}” already uses this code. A scan will ask which product is meant.',
     stock: 'Stock',
     tracksStock: 'Track stock',
@@ -69,6 +70,7 @@ export const products = {
     receiveTitle: 'Receive stock',
     product: 'Product',
     chooseProduct: 'Choose a product',
+    noMatch: 'No product that tracks stock matches “{{query}}”',
     noProducts: 'No product tracks stock yet',
     reason: 'Reason',
     quantity: {

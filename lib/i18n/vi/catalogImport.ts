@@ -99,6 +99,8 @@ export const catalogImport: typeof english = {
     numberTooLarge: '{{field}} “{{value}}” quá lớn.',
     extraCells: 'Dòng có nhiều ô hơn tiêu đề. Hãy đặt nội dung có dấu phân cách trong nháy kép.',
     duplicateRow: '{{field}} trùng với dòng {{value}}.',
+    totalRow: 'Đây có vẻ là dòng tổng, không phải mặt hàng.',
+    ambiguousMatch: 'Có nhiều mặt hàng khớp với dòng này. Hãy điền mã hàng của mặt hàng cần sửa.',
     catalogFull: 'Cửa hàng chỉ chứa tối đa 20.000 mặt hàng.',
   },
   progress: 'Đang nhập {{written}}/{{total}}…',

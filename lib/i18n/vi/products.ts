@@ -38,6 +38,7 @@ export const products: typeof english = {
     codes: 'Mã',
     barcode: 'Mã vạch',
     sku: 'Mã hàng',
+    newBarcode: 'Mã vạch mới {{barcode}}',
     codeInUse: '“{{name}}” đang dùng mã này. Khi quét, bạn sẽ phải chọn mặt hàng.',
     stock: 'Kho',
     tracksStock: 'Theo dõi tồn kho',
@@ -71,6 +72,7 @@ export const products: typeof english = {
     receiveTitle: 'Nhập hàng',
     product: 'Mặt hàng',
     chooseProduct: 'Chọn mặt hàng',
+    noMatch: 'Không có mặt hàng theo dõi tồn kho nào khớp “{{query}}”',
     noProducts: 'Chưa có mặt hàng nào theo dõi tồn kho',
     reason: 'Lý do',
     quantity: {
