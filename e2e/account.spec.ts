@@ -60,7 +60,12 @@ test('signing in offline shows an inline error and can be retried', async ({
 test('a slow sign-in shows progress and can be retried', async ({ openSignedOutDevice }) => {
   const device = await openSignedOutDevice()
   const email = createTestEmail()
-  await device.page.route(/signInWithIdp/, () => {}, { times: 1 })
+  let requestCount = 0
+  // The first request is never answered.
+  await device.page.route(/signInWithIdp/, async (route) => {
+    requestCount += 1
+    if (requestCount > 1) await route.continue()
+  })
   await device.signIn(email)
   await expect(device.page.getByRole('button', { name: 'Signing in…' })).toBeVisible()
 

@@ -11,7 +11,7 @@ async function exportBook(device: TestDevice, form: string, format: string, file
   await pressButton(page, 'Xuất PDF hoặc Excel')
   await expect(page.getByRole('radio', { name: form })).toBeChecked()
   await page.getByRole('radio', { name: format }).click()
-  await pressButton(page, 'Xuất file')
+  await pressButton(page, 'Xuất tệp')
   await expect(page.getByText(fileName)).toBeVisible()
   await pressButton(page, 'Đóng')
   return device.readFile(fileName)

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { INVOICE_TOTALS_CASES } from '../../testing/invoiceTotalsCases'
 import { sumBy } from './arithmetic'
 import { calculateInvoiceTotals, calculateSubtotal } from './invoiceTotals'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { listSheetRows, loadWorkbook } from '../../testing/exportedWorkbook'
 import { calculateModelTax } from '../../testing/householdTaxModel'
 import { addSale } from '../../testing/reportFixtures'

@@ -2,6 +2,7 @@
 
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { Banner, ErrorBanner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -25,7 +26,7 @@ export function InviteCheckSheet({ email, checkForInvite, onClose }: InviteCheck
       }
     >
       <AppText tone="secondary">{t('auth.invite.message')}</AppText>
-      <AppText variant="total" selectable>
+      <AppText variant="total" selectable style={styles.email}>
         {email}
       </AppText>
       {check.isSuccess && <Banner message={t('auth.invite.notFound')} />}
@@ -33,3 +34,8 @@ export function InviteCheckSheet({ email, checkForInvite, onClose }: InviteCheck
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  // Inter draws an x between digits as ×, and this address must be copied exactly.
+  email: { fontFamily: 'System', fontWeight: '700' },
+})

@@ -51,7 +51,11 @@ function useTableRows({ tax }: Report): TableRow[] {
       label: describeTaxRow(t, row),
       figures: formatFigures(row),
     })),
-    { kind: 'total', label: t('common.total'), figures: formatFigures({ ...tax, rate: null }) },
+    {
+      kind: 'total',
+      label: t('reports.shortTotal'),
+      figures: formatFigures({ ...tax, rate: null }),
+    },
   ]
   return rows.map((row) => ({ ...row, figures: row.figures.slice(0, figureCount) }))
 }

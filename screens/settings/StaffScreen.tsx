@@ -18,7 +18,6 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
   const isInvited = member.status === 'invited'
   return (
     <ListRow
-      icon={isInvited ? 'email-outline' : 'account-outline'}
       title={member.email}
       subtitle={t(isInvited ? 'settings.staff.invited' : 'settings.staff.active')}
       hasChevron

@@ -8,6 +8,7 @@ export const reports = {
   revenue: 'Revenue',
   expenses: 'Expenses',
   net: 'Net',
+  shortTotal: 'Total',
   invoices: 'Invoices',
   averageSale: 'Average sale',
   discounts: 'Discounts given',

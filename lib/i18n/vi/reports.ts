@@ -10,6 +10,7 @@ export const reports: typeof english = {
   revenue: 'Doanh thu',
   expenses: 'Chi phí',
   net: 'Còn lại',
+  shortTotal: 'Tổng',
   invoices: 'Số đơn',
   averageSale: 'Trung bình mỗi đơn',
   discounts: 'Đã giảm giá',
