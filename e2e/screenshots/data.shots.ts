@@ -5,7 +5,7 @@ import { getButton, pressButton, pressRow, selectOption } from '../support/steps
 const CATALOG_CSV = [
   'Loại hàng,Mã hàng,Mã vạch,Tên hàng,Giá bán,Tồn kho,ĐVT,Thuộc tính',
   'Hàng hóa,SP01,8934567000017,Dầu ăn 1 L,52000,18,chai,',
-  'Hàng hóa,SP02,,Dép tổ ong,45000,6,đôi,CỠ:40',
+  'Hàng hóa,SP02,,Dép tổ ong,45,6,đôi,CỠ:40',
   'Hàng hóa,SP03,,Dép tổ ong,45000,-2,đôi,CỠ:42',
   'Hàng hóa,SP04,,Đường trắng,26000,30,kg,',
   'Hàng hóa,SP05,,Muối i-ốt,6000,12,gói,',

@@ -25,3 +25,8 @@ export function findAmountMultiplier(header: string, titles: readonly string[]):
   const labels = [normalizeSearchText(header), ...unitNotes]
   return labels.some((label) => THOUSANDS_LABEL_PATTERN.test(label)) ? 1000 : 1
 }
+
+/** An English spreadsheet stores `38.000` as 38, so a đồng price under 1,000 has probably lost its zeros. */
+export function isImplausiblePrice(price: number | null, currency: string): boolean {
+  return currency === 'VND' && price !== null && price > 0 && price < 1000
+}

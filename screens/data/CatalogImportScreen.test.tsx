@@ -8,8 +8,10 @@ import { addProduct, openTestStore } from '../../testing/testStore'
 async function pickCsv(context, text: string, byteCount = text.length) {
   const { device } = await renderScreen(context, 'CatalogImport')
   const file = { name: 'list.csv', byteCount, readBytes: jest.fn(async () => Buffer.from(text)) }
-  device.files.pickSpreadsheet.mockResolvedValue(file)
+  let closePicker
+  device.files.pickSpreadsheet.mockReturnValue(new Promise((resolve) => (closePicker = resolve)))
   await pressButton('Choose file')
+  closePicker(file)
   return file
 }
 
@@ -78,4 +80,9 @@ test('previews a row that matches two products as rejected', async () => {
   await addProduct(context, { name: 'Tea', sku: 'B2' })
   await pickCsv(context, 'Name,Price\nTea,5000')
   expect(await screen.findByText(/Several of your products match this row/)).toBeOnTheScreen()
+})
+
+test('warns about đồng prices that look like thousands', async () => {
+  await pickCsv(await openTestStore(), 'Name,Price\nTea,25\nRice,38\nSalt,5000\nBag,0')
+  expect(await screen.findByText(/^2 prices are under 1,000 ₫/)).toBeOnTheScreen()
 })

@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl'
 import type { ProductAddition, ProductUpdate } from '../../lib/domain/importPlan'
 import type { ImportPreview } from '../../lib/hooks/catalogImport'
 import { useFormatter } from '../../lib/hooks/storeSession'
+import { isImplausiblePrice } from '../../lib/import/amountShorthand'
 import type { RejectedRow } from '../../lib/import/rowRejection'
 import { spacing } from '../../lib/theme/tokens'
 import { ProductRow } from '../products/ProductRow'
@@ -31,12 +32,15 @@ function PreviewRow({ item }: { item: PreviewItem }) {
 
 export function PreviewList({ preview, header }: { preview: ImportPreview; header: ReactNode }) {
   const { t } = useTranslation()
-  const { formatNumber } = useFormatter()
+  const { currency, formatNumber } = useFormatter()
   const getCountOptions = useCountOptions()
   const { plan, rejectedRows } = preview
   const itemsByTab = { added: plan.additions, updated: plan.updates, rejected: rejectedRows }
   const [tab, setTab] = useState(TABS.find((value) => itemsByTab[value].length > 0) ?? 'added')
   const items: PreviewItem[] = itemsByTab[tab]
+  const lowPriceCount = [...plan.additions, ...plan.updates].filter(({ imported }) =>
+    isImplausiblePrice(imported.price, currency),
+  ).length
 
   const listHeader = (
     <View style={styles.header}>
@@ -46,6 +50,13 @@ export function PreviewList({ preview, header }: { preview: ImportPreview; heade
           tone="success"
           icon="check-circle-outline"
           message={t('catalogImport.preview.unchanged', getCountOptions(plan.unchangedCount))}
+        />
+      )}
+      {lowPriceCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={t('catalogImport.preview.lowPrices', getCountOptions(lowPriceCount))}
         />
       )}
       {rejectedRows.length > 0 && (

@@ -86,7 +86,7 @@ export function ProductEditor({ view, navigation, route: { params = {} } }: Prod
   return (
     <Screen title={t(view ? 'products.edit.title' : newTitle)} footer={footer}>
       {view && <ProductOverview view={view} isReadOnly={isReadOnly} />}
-      {params.barcode ? (
+      {params.barcode && !dirtyFields.barcode ? (
         <Banner
           icon="barcode"
           message={t('products.edit.newBarcode', { barcode: params.barcode })}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '../../components/AppText'
 import { Card, Section } from '../../components/Card'
 import { SwitchField } from '../../components/form/ChoiceFields'
-import { FieldRow } from '../../components/form/FieldFrame'
 import { FormField } from '../../components/form/FormField'
 import { QuantityField } from '../../components/form/NumberFields'
 import { useHasOwnerRole } from '../../lib/hooks/storeSession'
@@ -37,32 +36,28 @@ export function ProductStockFields({
           )}
         </FormField>
         {tracksStock && (
-          <FieldRow
-            left={
-              <FormField control={control} name="onHand">
-                {(field) => (
-                  <QuantityField
-                    {...field}
-                    label={t('products.onHand')}
-                    placeholder="0"
-                    readOnly={!canChangeOnHand}
-                  />
-                )}
-              </FormField>
-            }
-            right={
-              <FormField control={control} name="lowStockAt">
-                {(field) => (
-                  <QuantityField
-                    {...field}
-                    label={t('products.edit.lowStockAt')}
-                    placeholder={t('products.edit.lowStockAtPlaceholder')}
-                    readOnly={isReadOnly}
-                  />
-                )}
-              </FormField>
-            }
-          />
+          <>
+            <FormField control={control} name="onHand">
+              {(field) => (
+                <QuantityField
+                  {...field}
+                  label={t('products.onHand')}
+                  placeholder="0"
+                  readOnly={!canChangeOnHand}
+                />
+              )}
+            </FormField>
+            <FormField control={control} name="lowStockAt">
+              {(field) => (
+                <QuantityField
+                  {...field}
+                  label={t('products.edit.lowStockAt')}
+                  placeholder={t('products.edit.lowStockAtPlaceholder')}
+                  readOnly={isReadOnly}
+                />
+              )}
+            </FormField>
+          </>
         )}
         {tracksStock && !isNew && !isHistoryComplete && (
           <AppText variant="caption" tone="secondary">

@@ -130,6 +130,7 @@ export function StockAdjustForm({
               {...field}
               label={t(`products.adjust.quantity.${reason}`)}
               suffix={product.unit}
+              autoFocus
             />
           )}
         </FormField>

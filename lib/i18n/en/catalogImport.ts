@@ -76,6 +76,10 @@ export const catalogImport = {
     unchanged_other: '{{formattedCount}} products are already up to date',
     rejectedNotice_one: '{{formattedCount}} row will be left out',
     rejectedNotice_other: '{{formattedCount}} rows will be left out',
+    lowPrices_one:
+      '{{formattedCount}} price is under 1,000 ₫. If the file is in thousands, name its price column “Price (x1000)”.',
+    lowPrices_other:
+      '{{formattedCount}} prices are under 1,000 ₫. If the file is in thousands, name its price column “Price (x1000)”.',
     row: 'Row {{rowNumber}}',
     noName: 'No name',
     noValue: 'none',

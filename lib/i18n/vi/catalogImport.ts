@@ -78,6 +78,10 @@ export const catalogImport: typeof english = {
     unchanged_other: '{{formattedCount}} mặt hàng đã có và không đổi',
     rejectedNotice_one: '{{formattedCount}} dòng lỗi sẽ bị bỏ qua',
     rejectedNotice_other: '{{formattedCount}} dòng lỗi sẽ bị bỏ qua',
+    lowPrices_one:
+      '{{formattedCount}} mặt hàng có giá dưới 1.000 ₫. Nếu tệp ghi giá theo nghìn đồng, hãy đặt tên cột là “Giá (x1000)”.',
+    lowPrices_other:
+      '{{formattedCount}} mặt hàng có giá dưới 1.000 ₫. Nếu tệp ghi giá theo nghìn đồng, hãy đặt tên cột là “Giá (x1000)”.',
     row: 'Dòng {{rowNumber}}',
     noName: 'Chưa có tên',
     noValue: 'trống',

@@ -3,7 +3,7 @@ import type { products as english } from '../en/products'
 export const products: typeof english = {
   list: {
     title: 'Hàng hóa',
-    search: 'Tìm tên, mã hàng, mã vạch',
+    search: 'Tìm theo tên hoặc mã',
     scan: 'Quét mã vạch',
     add: 'Thêm hàng',
     import: 'Nhập từ tệp',
@@ -19,7 +19,7 @@ export const products: typeof english = {
   },
   openPrice: 'Giá tùy nhập',
   inStock: 'Tồn {{quantity}}',
-  lowStock: 'Sắp hết · còn {{quantity}}',
+  lowStock: 'Chỉ còn {{quantity}}',
   outOfStock: 'Hết hàng',
   onHand: 'Tồn kho',
   notFound: 'Mặt hàng này đã bị xóa',
