@@ -17,6 +17,9 @@ const SCREENS = [
   ['Customers', 'Cô Lan'],
   ['CustomerDetail', 'Owes you'],
   ['Expenses', 'Spent'],
+  ['Products', 'Bánh mì thịt'],
+  ['StockAdjust', 'Bánh mì thịt'],
+  ['DataExport', /^Year/],
 ]
 
 async function openFilledStore() {
@@ -51,7 +54,7 @@ test.each(SCREENS)('%s loads on a second try after a failed read', async (name, 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })
 
-test.each(['NewSale', 'SalesLog', 'Customers', 'Expenses'])(
+test.each(['SalesLog', 'Customers', 'Expenses', 'Products'])(
   '%s says that its figures are incomplete during the first download',
   async (name) => {
     const { context } = await openFilledStore()
@@ -61,3 +64,11 @@ test.each(['NewSale', 'SalesLog', 'Customers', 'Expenses'])(
     expect(await screen.findByText(/incomplete/)).toBeOnTheScreen()
   },
 )
+
+test('NewSale says why it shows no stock during the first download', async () => {
+  const { context } = await openFilledStore()
+
+  await renderScreen(context, 'NewSale', { syncStatus: { download: {} } })
+
+  expect(await screen.findByText(/Stock appears once earlier sales/)).toBeOnTheScreen()
+})

@@ -1,4 +1,4 @@
-// The selling and debt screens when a read fails, and during the first download.
+// The main screens when a read fails, and during the first download.
 
 import { captureScreen, expect, test } from '../support'
 import { getButton, pressButton, pressRow } from '../support/steps'
@@ -18,6 +18,7 @@ test('a failed read', async ({ createDemoStore, openDevice, t }) => {
   const buttonLabels = {
     'sales-load-error': t('home.newSale'),
     'sales-log-load-error': t('home.destination.SalesLog'),
+    'products-load-error': t('home.destination.Products'),
     'expenses-load-error': t('home.destination.Expenses'),
   }
   for (const [name, buttonLabel] of Object.entries(buttonLabels)) {
@@ -47,7 +48,8 @@ test('the first download', async ({ createDemoStore, openSignedOutDevice, t }) =
   await device.signIn(store.owner.email)
 
   await pressButton(page, t('home.newSale'))
-  await captureWithNotice('sales-download')
+  await expect(page.getByText(t('sales.catalog.stockWaits'))).toBeVisible()
+  await captureScreen(page, 'sales-download')
   await pressButton(page, t('common.back'))
   await pressButton(page, t('home.destination.SalesLog'))
   await expect(getButton(page, /INV-/).first()).toBeVisible()

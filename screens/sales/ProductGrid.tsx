@@ -5,12 +5,13 @@ import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
-import { IncompleteHistoryBanner } from '../../components/Banner'
+import { Banner } from '../../components/Banner'
 import { EmptyState, NoResultsState } from '../../components/EmptyState'
 import type { CatalogItem } from '../../lib/database/queries/products'
 import type { Product } from '../../lib/domain/product'
 import { isCodeLike } from '../../lib/domain/saleCatalog'
 import { searchCatalog, useCompleteStockLevels } from '../../lib/hooks/saleCatalog'
+import { useIsHistoryComplete } from '../../lib/hooks/useSyncStatus'
 import { spacing } from '../../lib/theme/tokens'
 import { ProductTile, TILE_MARGIN } from './ProductTile'
 import { useOpenProductForm } from './useOpenProductForm'
@@ -26,6 +27,15 @@ const POSITION_NOT_MAINTAINED = { disabled: true }
 
 function getItemKey({ product }: CatalogItem): string {
   return product.id
+}
+
+function StockDownloadBanner() {
+  const { t } = useTranslation()
+  return useIsHistoryComplete() ? null : (
+    <View style={styles.banner}>
+      <Banner icon="cloud-download-outline" message={t('sales.catalog.stockWaits')} />
+    </View>
+  )
 }
 
 function NoProducts({ query }: { query: string }) {
@@ -76,8 +86,7 @@ export const ProductGrid = memo(function ProductGrid({
               onPress={onSelect}
             />
           )}
-          ListHeaderComponent={IncompleteHistoryBanner}
-          ListHeaderComponentStyle={styles.header}
+          ListHeaderComponent={StockDownloadBanner}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={POSITION_NOT_MAINTAINED}
@@ -90,6 +99,6 @@ export const ProductGrid = memo(function ProductGrid({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   empty: { flexGrow: 1 },
-  header: { paddingHorizontal: TILE_MARGIN },
+  banner: { padding: TILE_MARGIN },
   content: { paddingHorizontal: spacing.lg - TILE_MARGIN, paddingBottom: spacing.xxxl },
 })

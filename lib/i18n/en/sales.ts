@@ -10,6 +10,7 @@ export const sales = {
     createProduct: 'Create product',
     openPrice: 'Enter price',
     stockLeft: '{{quantity}} left',
+    stockWaits: 'You can sell now. Stock appears once earlier sales have downloaded.',
     outOfStock: 'Out of stock',
     inCart: '{{quantity}} in cart',
   },

@@ -12,6 +12,7 @@ export const sales: typeof english = {
     createProduct: 'Tạo mặt hàng',
     openPrice: 'Nhập giá',
     stockLeft: 'Còn {{quantity}}',
+    stockWaits: 'Bạn cứ bán bình thường. Tồn kho sẽ hiện khi tải xong các đơn cũ.',
     outOfStock: 'Hết hàng',
     inCart: 'Đã chọn {{quantity}}',
   },
