@@ -1,7 +1,7 @@
 // Steps that the sync tests share.
 
 import type { CommandContext } from '../lib/commands/context'
-import { runCommand, saveChange } from '../lib/commands/runCommand'
+import { runCommand, saveChanges } from '../lib/commands/runCommand'
 import { completeSale } from '../lib/commands/sales'
 import { readInvoice } from '../lib/database/queries/invoices'
 import { readProduct } from '../lib/database/queries/products'
@@ -63,7 +63,7 @@ export function saveInBulk(context: CommandContext, products: Product[]): Promis
       entity: 'product' as const,
       record: { ...product, ...scope.authorFields },
     }))
-    return saveChange(scope, records, 'bulk')
+    return saveChanges(scope, [records], 'bulk')
   })
 }
 

@@ -4,7 +4,9 @@ import { actAsStaff, addProduct, openTestStore } from '../../testing/testStore'
 import { readActiveProducts, readProduct } from '../database/queries/products'
 import { readMovementPage } from '../database/queries/stockMovements'
 import { readSyncOps } from '../database/syncQueue'
+import { storeTotalsKey } from '../database/tables'
 import { planImport } from '../domain/importPlan'
+import { MAX_PRODUCTS } from '../domain/limits'
 import { importCatalog, planCatalogImport } from './catalogImport'
 import { saveProduct, setProductArchived } from './products'
 
@@ -179,4 +181,14 @@ describe('products that share a name or a code', () => {
     const { updates } = await planCsv(context, 'Name,Price\nTea,1')
     expect(updates).toMatchObject([{ existing: { id } }])
   })
+})
+
+test('refuses a batch that would exceed the product limit after the catalog has grown', async () => {
+  const context = await openTestStore()
+  const plan = await planCsv(context, 'Name,Price\nTea,5000\nCoffee,9000')
+  await context.database.commit(async (transaction) => {
+    const totals = await transaction.edit(storeTotalsKey)
+    totals.productCount = MAX_PRODUCTS - 1
+  })
+  await expect(importCatalog(context, { plan })).rejects.toMatchObject({ code: 'tooManyProducts' })
 })

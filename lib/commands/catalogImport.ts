@@ -18,8 +18,8 @@ import { compareText } from '../domain/searchText'
 import { yieldToEventLoop } from '../yieldToEventLoop'
 import type { CommandContext } from './context'
 import { assertOwnerRole } from './guards'
-import { buildProductRecords } from './products'
-import { runCommand, saveChange, type CommandScope } from './runCommand'
+import { assertCatalogHasRoom, buildProductRecords } from './products'
+import { runCommand, saveChanges, type CommandScope, type WritableRecord } from './runCommand'
 
 const PRODUCTS_PER_COMMIT = 50
 
@@ -28,6 +28,13 @@ export type CatalogImportInput = {
   onProgress?: (writtenCount: number) => void
   /** Stops the import after the current commit. What was written stays. */
   signal?: AbortSignal
+}
+
+type ProductWrite = {
+  isAddition: boolean
+  bucketName: string
+  /** Returns no record when the product already has the imported values. */
+  buildRecords(scope: CommandScope): Promise<WritableRecord[]>
 }
 
 /** Writes nothing. The plan holds the new products' ids, so running it twice adds each one once. */
@@ -49,48 +56,62 @@ export async function planCatalogImport(
   )
 }
 
-async function saveImportValues(
+async function buildImportRecords(
   scope: CommandScope,
   id: string,
   { archived, ...input }: ImportValues,
   onHandThousandths?: number,
-): Promise<void> {
+): Promise<WritableRecord[]> {
   const records = await buildProductRecords(scope, { id, input, onHandThousandths })
-  const recordsWithState = records.map((entry) =>
+  return records.map((entry) =>
     entry.entity === 'product' ? { ...entry, record: { ...entry.record, archived } } : entry,
   )
-  await saveChange(scope, recordsWithState, 'bulk')
 }
 
-async function addProduct(scope: CommandScope, { productId, imported }: ProductAddition) {
-  const { transaction } = scope
-  if (await readProduct(transaction, productId)) return
+async function buildAddition(scope: CommandScope, { productId, imported }: ProductAddition) {
+  if (await readProduct(scope.transaction, productId)) return []
   const { rowNumber, providedFields, onHandThousandths, ...values } = imported
-  await saveImportValues(scope, productId, values, onHandThousandths)
+  return buildImportRecords(scope, productId, values, onHandThousandths)
 }
 
 /** Merges into the product as it is now, which another device can have changed since the preview. */
-async function updateProduct(
+async function buildUpdate(
   scope: CommandScope,
   { existing, imported, changedFields }: ProductUpdate,
 ) {
   const product = (await readProduct(scope.transaction, existing.id))?.product
-  if (!product || changedFields.every((field) => product[field] === imported[field])) return
-  await saveImportValues(scope, product.id, mergeImportValues(product, imported, changedFields))
+  if (!product || changedFields.every((field) => product[field] === imported[field])) return []
+  return buildImportRecords(scope, product.id, mergeImportValues(product, imported, changedFields))
 }
 
 /** Sorted by storage bucket, so that a commit rewrites a few buckets and not the whole catalog. */
-function listWrites({ additions, updates }: ImportPlan) {
+function listWrites({ additions, updates }: ImportPlan): ProductWrite[] {
   return [
     ...additions.map((addition) => ({
+      isAddition: true,
       bucketName: productBuckets.getKey(addition.productId).name,
-      stage: (scope: CommandScope) => addProduct(scope, addition),
+      buildRecords: (scope: CommandScope) => buildAddition(scope, addition),
     })),
     ...updates.map((update) => ({
+      isAddition: false,
       bucketName: productBuckets.getKey(update.existing.id).name,
-      stage: (scope: CommandScope) => updateProduct(scope, update),
+      buildRecords: (scope: CommandScope) => buildUpdate(scope, update),
     })),
   ].sort((a, b) => compareText(a.bucketName, b.bucketName))
+}
+
+/** Saves `writes` as one batch, which needs a few storage reads and not one for each product. */
+async function saveWrites(scope: CommandScope, writes: ProductWrite[]): Promise<void> {
+  const changes = []
+  let addedCount = 0
+  for (const { isAddition, buildRecords } of writes) {
+    const records = await buildRecords(scope)
+    if (records.length === 0) continue
+    changes.push(records)
+    if (isAddition) addedCount += 1
+  }
+  await assertCatalogHasRoom(scope, addedCount)
+  await saveChanges(scope, changes, 'bulk')
 }
 
 export async function importCatalog(
@@ -101,9 +122,7 @@ export async function importCatalog(
   const writes = listWrites(plan)
   for (let start = 0; start < writes.length && !signal?.aborted; start += PRODUCTS_PER_COMMIT) {
     const chunk = writes.slice(start, start + PRODUCTS_PER_COMMIT)
-    await runCommand(context, async (scope) => {
-      for (const { stage } of chunk) await stage(scope)
-    })
+    await runCommand(context, (scope) => saveWrites(scope, chunk))
     onProgress?.(start + chunk.length)
     await yieldToEventLoop()
   }

@@ -25,6 +25,16 @@ export type SaveProductInput = {
   onHandThousandths?: number
 }
 
+export async function assertCatalogHasRoom(scope: CommandScope, addedCount: number): Promise<void> {
+  const { productCount } = await readStoreTotals(scope.transaction)
+  if (addedCount > 0 && productCount + addedCount > MAX_PRODUCTS) {
+    throw new RuleError(
+      'tooManyProducts',
+      `adding ${addedCount} products to ${productCount} exceeds the limit of ${MAX_PRODUCTS}`,
+    )
+  }
+}
+
 /** Returns the product record and, if its on-hand quantity changes, the movement for the difference. */
 export async function buildProductRecords(
   scope: CommandScope,
@@ -34,9 +44,7 @@ export async function buildProductRecords(
   // Unlike `previous`, this is also set when another device deleted the product during the edit.
   const stored = (await scope.transaction.get(productBuckets.getKey(id)))[id]
   if (stored) assertCanEditRecord(scope, stored)
-  if (!previous && (await readStoreTotals(scope.transaction)).productCount >= MAX_PRODUCTS) {
-    throw new RuleError('tooManyProducts', `the catalog already has ${MAX_PRODUCTS} products`)
-  }
+  if (!previous) await assertCatalogHasRoom(scope, 1)
   const record: Product = {
     ...input,
     id,

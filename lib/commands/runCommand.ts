@@ -56,15 +56,9 @@ function validateRecord({ entity, record }: WritableRecord): WritableRecord {
   return { entity, record: recordSchemas[entity].parse(record) } as WritableRecord
 }
 
-/** Validates, applies and queues the records of one user action, which count as one pending change. */
-export async function saveChange(
-  scope: CommandScope,
-  records: WritableRecord[],
-  lane: SyncLane = 'normal',
-): Promise<void> {
+async function enqueueChange(scope: CommandScope, records: WritableRecord[], lane: SyncLane) {
   const { transaction } = scope
-  const validRecords = records.map(validateRecord)
-  for (const [index, entityRecord] of validRecords.entries()) {
+  for (const [index, entityRecord] of records.entries()) {
     const storedVersion = await readStoredVersion(transaction, entityRecord)
     await enqueueSyncOp(transaction, {
       ...entityRecord,
@@ -74,6 +68,24 @@ export async function saveChange(
       needsOwnershipTransfer: storedVersion !== null && storedVersion.ownerId !== scope.userId,
     })
   }
-  await applyRecords(transaction, validRecords)
+}
+
+/**
+ * Validates, applies and queues `changes`. Each holds the records of one user action and counts as
+ * one pending change. They are applied as one batch, so no two may write the same record.
+ */
+export async function saveChanges(
+  scope: CommandScope,
+  changes: WritableRecord[][],
+  lane: SyncLane,
+): Promise<void> {
+  const { transaction } = scope
+  const validChanges = changes.map((records) => records.map(validateRecord))
+  for (const records of validChanges) await enqueueChange(scope, records, lane)
+  await applyRecords(transaction, validChanges.flat())
   transaction.events.push({ type: 'syncOpQueued' })
+}
+
+export function saveChange(scope: CommandScope, records: WritableRecord[]): Promise<void> {
+  return saveChanges(scope, [records], 'normal')
 }

@@ -1,9 +1,12 @@
 // Text comparison that ignores case, accents and spacing.
 
+/** The accents of Latin, Greek and Cyrillic letters. `\p{M}` is four times slower without a JIT. */
+const ACCENT_PATTERN = /[\u0300-\u036f]+/g
+
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+    .replace(ACCENT_PATTERN, '')
     .toLowerCase()
     .replace(/đ/g, 'd')
     .replace(/\s+/g, ' ')
