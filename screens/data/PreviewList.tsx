@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../components/AppText'
 import { Banner } from '../../components/Banner'
 import { CardSegment } from '../../components/Card'
 import { EmptyState } from '../../components/EmptyState'
@@ -45,13 +46,6 @@ export function PreviewList({ preview, header }: { preview: ImportPreview; heade
   const listHeader = (
     <View style={styles.header}>
       {header}
-      {plan.unchangedCount > 0 && (
-        <Banner
-          tone="success"
-          icon="check-circle-outline"
-          message={t('catalogImport.preview.unchanged', getCountOptions(plan.unchangedCount))}
-        />
-      )}
       {lowPriceCount > 0 && (
         <Banner
           tone="warning"
@@ -77,6 +71,11 @@ export function PreviewList({ preview, header }: { preview: ImportPreview; heade
         value={tab}
         onChange={setTab}
       />
+      {plan.unchangedCount > 0 && (
+        <AppText variant="caption" tone="secondary" align="center">
+          {t('catalogImport.preview.unchanged', getCountOptions(plan.unchangedCount))}
+        </AppText>
+      )}
     </View>
   )
   return (
