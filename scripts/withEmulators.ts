@@ -43,7 +43,7 @@ function runWithEmulators(scriptArguments: string[]): number {
 
   return runProgram('firebase', [
     'emulators:exec',
-    ...['--project', PROJECT_ID, '--only', 'auth,firestore,functions'],
+    ...['--project', PROJECT_ID, '--only', 'auth,firestore,functions', '--log-verbosity', 'QUIET'],
     ...(keepsData ? [`--import=${DATA_DIRECTORY}`, `--export-on-exit=${DATA_DIRECTORY}`] : []),
     `tsx scripts/checkFunctions.ts && ${command}`,
   ])
