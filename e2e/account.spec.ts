@@ -61,8 +61,8 @@ test('a slow sign-in shows progress and can be retried', async ({ openSignedOutD
   const device = await openSignedOutDevice()
   const email = createTestEmail()
   let requestCount = 0
-  // The first request is never answered.
-  await device.page.route(/signInWithIdp/, async (route) => {
+  // The first read of the membership is never answered.
+  await device.page.route(/:batchGet/, async (route) => {
     requestCount += 1
     if (requestCount > 1) await route.continue()
   })
