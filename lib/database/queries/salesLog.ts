@@ -123,8 +123,3 @@ export async function readRevenueUntil(
   const rows = await readPartition(reader, getSalesLog(getMonth(date)), date)
   return sumBy(rows, ([, createdAt, , revenue]) => (createdAt <= epochMs ? revenue : 0))
 }
-
-/** Returns the months that have sales, oldest first. */
-export function readSalesMonths(reader: Reader): Promise<string[]> {
-  return reader.get(salesMonthsKey)
-}
