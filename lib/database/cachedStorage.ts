@@ -1,12 +1,15 @@
 // Reads and writes JSON values through a cache of bounded size.
 
 import { LRUCache } from 'lru-cache'
-import { isOnlyKeyOfTable, type KeyValueStorage, type StorageKey } from './storage'
+import {
+  isOnlyKeyOfTable,
+  MAX_KEYS_PER_CALL,
+  type KeyValueStorage,
+  type StorageKey,
+} from './storage'
 
 const CACHE_SIZE_CHARACTERS = 12_000_000
 const CACHE_ENTRY_OVERHEAD = 100
-/** SQLite before Android 12 accepts at most 999 parameters in one statement. */
-const MAX_KEYS_PER_CALL = 900
 
 /** Stands for a missing key, in the cache and in storage. */
 export const MISSING_JSON = 'null'

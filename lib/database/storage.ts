@@ -1,5 +1,8 @@
 // The key-value storage under the local database, and its typed keys.
 
+/** SQLite before Android 12 accepts at most 999 parameters in one statement. */
+export const MAX_KEYS_PER_CALL = 900
+
 /** The part of AsyncStorage 3 that the app uses. `setMany` is atomic. */
 export type KeyValueStorage = {
   getMany(keys: string[]): Promise<Record<string, string | null>>

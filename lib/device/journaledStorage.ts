@@ -2,9 +2,8 @@
 // statement, and SQLite before Android 12 accepts at most 999 parameters in a statement.
 
 import { Mutex } from 'async-mutex'
-import type { KeyValueStorage } from '../database/storage'
+import { MAX_KEYS_PER_CALL, type KeyValueStorage } from '../database/storage'
 
-const MAX_KEYS_PER_WRITE = 900
 /** Android cannot read a value of more than 2 MB, and a character takes up to 3 bytes. */
 const MAX_BATCH_CHARACTERS = 250_000
 /** Holds the keys of the batches for as long as one of them may be unapplied. */
@@ -20,7 +19,7 @@ function splitIntoBatches(entries: Entries): Entries[] {
   for (const [key, value] of Object.entries(entries)) {
     keyCount += 1
     characterCount += value.length
-    if (!batch || keyCount > MAX_KEYS_PER_WRITE || characterCount > MAX_BATCH_CHARACTERS) {
+    if (!batch || keyCount > MAX_KEYS_PER_CALL || characterCount > MAX_BATCH_CHARACTERS) {
       batch = {}
       batches.push(batch)
       keyCount = 1
@@ -67,7 +66,7 @@ export function createJournaledStorage(storage: KeyValueStorage): KeyValueStorag
   }
 
   function writeEntries(entries: Entries): Promise<void> {
-    if (Object.keys(entries).length <= MAX_KEYS_PER_WRITE) return storage.setMany(entries)
+    if (Object.keys(entries).length <= MAX_KEYS_PER_CALL) return storage.setMany(entries)
     mayHaveJournal = true
     return writeJournal(storage, entries)
   }
