@@ -7,6 +7,7 @@ import type { Cart } from '../lib/domain/cart'
 import type { ExpenseInput } from '../lib/domain/expense'
 import type { TaxCategory } from '../lib/domain/fields'
 import { buildCart, buildExpenseInput, buildSaleLine, createTestId } from './factories'
+import { openTestStore } from './testStore'
 
 export const HOUSEHOLD_FIELDS = { initialTaxMethod: 'vietnamHousehold' } as const
 
@@ -28,4 +29,10 @@ export function addExpense(context: CommandContext, input: Partial<ExpenseInput>
 /** Sells 400 million of goods in each of the first three quarters of `year`. */
 export async function crossThresholdInThirdQuarter(context: CommandContext, year: number) {
   for (const month of ['02', '05', '08']) await addSale(context, `${year}-${month}-15`, 400_000_000)
+}
+
+export async function openCrossingStore(fields = {}) {
+  const context = await openTestStore({ store: { ...HOUSEHOLD_FIELDS, ...fields } })
+  await crossThresholdInThirdQuarter(context, 2026)
+  return context
 }
